@@ -1,0 +1,77 @@
+import { calculateBaseKcal, hasLowBmi } from './calories';
+import { hasHealthCondition } from './profile';
+import { PHASE_COUNT } from './programme';
+
+export const INITIAL_WINDOW_HOURS = 12;
+
+const INITIAL_HOLD_SEC = 20;
+const HOLD_SEC_PER_REVIEW = 5;
+const INITIAL_CARDIO_MINUTES = 15;
+const REDUCED_INITIAL_CARDIO_MINUTES = 10;
+const CARDIO_MINUTES_PER_REVIEW = 5;
+
+/** Returns the window length after `reviewCount` reviews, never below `targetWindowHours`. */
+export function calculateWindowHours({ targetWindowHours, reviewCount }) {
+  return Math.max(targetWindowHours, INITIAL_WINDOW_HOURS - reviewCount);
+}
+
+function calculateCardioMinutes(profile, reviewCount) {
+  const isReduced = profile.ageBand === '65+' || profile.minutesPerDay === 10;
+  const initialMinutes = isReduced ? REDUCED_INITIAL_CARDIO_MINUTES : INITIAL_CARDIO_MINUTES;
+  return initialMinutes + reviewCount * CARDIO_MINUTES_PER_REVIEW;
+}
+
+function findSafeguard(profile, measurements) {
+  if (hasHealthCondition(profile)) return 'healthCondition';
+  return measurements && hasLowBmi(measurements) ? 'lowBmi' : null;
+}
+
+/**
+ * Returns the plan that applies to `profile` from `effectiveDate`. To revise a plan, spread it
+ * into the second argument and override the inputs that change.
+ * @returns {import('./types').Plan}
+ */
+export function createPlan(
+  profile,
+  {
+    effectiveDate,
+    phaseStartDate = effectiveDate,
+    reviewCount = 0,
+    confirmedAt = null,
+    isMaintenance = false,
+    weightKg = null,
+  },
+) {
+  const { ageBand, heightCm, targetWindowHours, windowStart } = profile;
+  const phase = Math.min(reviewCount + 1, PHASE_COUNT);
+  const measurements = weightKg && heightCm ? { weightKg, heightCm, ageBand } : null;
+  const safeguard = findSafeguard(profile, measurements);
+  const isDeficitEnabled = !isMaintenance && safeguard === null;
+
+  return {
+    id: effectiveDate,
+    effectiveDate,
+    reviewCount,
+    phase,
+    phaseStartDate,
+    confirmedAt,
+    isMaintenance,
+    weightKg,
+    baseKcal: measurements && calculateBaseKcal({ ...measurements, phase, isDeficitEnabled }),
+    safeguard,
+    windowStart,
+    windowHours: hasHealthCondition(profile)
+      ? INITIAL_WINDOW_HOURS
+      : calculateWindowHours({ targetWindowHours, reviewCount }),
+    holdSec: INITIAL_HOLD_SEC + reviewCount * HOLD_SEC_PER_REVIEW,
+    cardioMinutes: calculateCardioMinutes(profile, reviewCount),
+  };
+}
+
+/**
+ * Returns the plan in effect on `date`, from `plans` sorted by `effectiveDate`. A date before the
+ * first plan gets the first plan.
+ */
+export function findPlanForDate(plans, date) {
+  return plans.findLast((plan) => plan.effectiveDate <= date) ?? plans[0];
+}
