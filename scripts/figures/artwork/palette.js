@@ -1,0 +1,51 @@
+export const COLORS = {
+  top: '#0056D2',
+  topShade: '#0041A3',
+  sleeve: '#1C6DE6',
+  leggings: '#2B3953',
+  leggingsShade: '#131A29',
+  seam: '#52648A',
+  skin: '#E3A885',
+  skinShade: '#CB8D6A',
+  skinLine: '#B87655',
+  hair: '#B9C0CC',
+  hairShade: '#8993A5',
+  hairLight: '#E2E6EC',
+  eye: '#47332F',
+  eyebrow: '#80736F',
+  lip: '#B4544C',
+  cheek: '#E8907A',
+  shoe: '#7C8DA5',
+  shoeShade: '#566579',
+  wood: '#CFAE86',
+  woodShade: '#B08E66',
+  slate: '#94A3B8',
+  slateDark: '#64748B',
+  slateLight: '#C7D2E0',
+  wall: '#D3DFED',
+  mat: '#B9C9DD',
+  shadow: '#33507A',
+  equipment: '#10A58F',
+  glow: '#FF7F66',
+  arrow: '#C2410C',
+  white: '#FFFFFF',
+};
+
+/** Limbs on the far side of the body are darker, so overlapping limbs stay distinct. */
+export const NEAR_TONES = {
+  skin: COLORS.skin,
+  shoulder: COLORS.top,
+  sleeve: COLORS.sleeve,
+  leggings: COLORS.leggings,
+  shoe: COLORS.shoe,
+  sole: COLORS.white,
+};
+
+export const FAR_TONES = {
+  skin: COLORS.skinShade,
+  shoulder: COLORS.topShade,
+  sleeve: COLORS.topShade,
+  leggings: COLORS.leggingsShade,
+  shoe: COLORS.shoeShade,
+  sole: COLORS.slateLight,
+};
