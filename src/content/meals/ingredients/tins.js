@@ -1,0 +1,63 @@
+/** @type {Record<string, import('./index').Ingredient>} */
+export const TINS = {
+  cannelliniBeans: {
+    name: 'Cannellini beans',
+    shortName: 'white bean',
+    foodName: 'Cannellini beans, tinned',
+    state: 'drained',
+    measure: { unit: 'tin', grams: 240 },
+    pack: { unit: 'tin', grams: 240 },
+  },
+  chickpeas: {
+    name: 'Chickpeas',
+    shortName: 'chickpeas',
+    foodName: 'Chickpeas, tinned',
+    state: 'drained',
+    measure: { unit: 'tin', grams: 240 },
+    pack: { unit: 'tin', grams: 240 },
+  },
+  greenLentils: {
+    name: 'Green lentils',
+    foodName: 'Lentils, cooked',
+    state: 'drained',
+    measure: { unit: 'tin', grams: 240 },
+    pack: { unit: 'tin', grams: 240 },
+  },
+  kidneyBeans: {
+    name: 'Kidney beans',
+    foodName: 'Kidney beans, tinned',
+    state: 'drained',
+    measure: { unit: 'tin', grams: 240 },
+    pack: { unit: 'tin', grams: 240 },
+  },
+  choppedTomatoes: {
+    name: 'Chopped tomatoes',
+    foodName: 'Tomatoes, tinned',
+    measure: { unit: 'tin', grams: 400 },
+    pack: { unit: 'tin', grams: 400 },
+  },
+  sweetcorn: {
+    name: 'Sweetcorn',
+    foodName: 'Sweetcorn',
+    state: 'drained',
+    measure: { unit: 'heapedSpoon', grams: 27 },
+    pack: { unit: 'smallTin', grams: 160 },
+  },
+  tuna: {
+    name: 'Tuna in spring water',
+    shortName: 'tuna',
+    foodName: 'Tuna, tinned in water',
+    state: 'drained',
+    measure: { unit: 'tin', grams: 110 },
+    pack: { unit: 'tin', grams: 110 },
+    contains: 'fish',
+  },
+  olives: {
+    name: 'Pitted black olives',
+    shortName: 'olives',
+    foodName: 'Olives, black',
+    state: 'drained',
+    measure: { unit: 'count', grams: 4 },
+    pack: { unit: 'jar', grams: 160 },
+  },
+};
