@@ -7,6 +7,9 @@ const HALF = 0.5;
 const MAX_COUNT_WITH_HALVES = 3;
 const FRACTION_GLYPHS = { 0: '', 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
+// Loose items vary in size, so 145 g of salmon is one 130 g fillet, not two.
+const ITEM_SIZE_TOLERANCE = 0.2;
+
 /** Rounds to quarters below 1, halves below 3 and whole numbers from there. */
 function roundCount(count) {
   if (count < 1) return Math.max(QUARTER, roundToStep(count, QUARTER));
@@ -38,9 +41,10 @@ export function formatHouseholdMeasure(measure, grams) {
 
 /** Formats the whole number of an ingredient's `pack` that covers `grams`: '3', '2 tins'. */
 export function formatPurchaseAmount(pack, grams) {
-  const count = Math.ceil(grams / pack.grams);
-  if (pack.unit === 'item') return String(count);
+  const exactCount = grams / pack.grams;
+  if (pack.unit === 'item') return String(Math.max(1, Math.ceil(exactCount - ITEM_SIZE_TOLERANCE)));
 
+  const count = Math.ceil(exactCount);
   const amount = formatUnitCount(count, pack.unit);
   if (!UNITS[pack.unit].hasVariableSize) return amount;
   return `${amount} (${pack.grams} g${count > 1 ? ' each' : ''})`;
