@@ -8,3 +8,5 @@ export const SHADOW = {
   card: '0 2px 8px rgba(15, 23, 42, 0.06)',
   raised: '0 0 16px rgba(15, 23, 42, 0.14)',
 };
+
+export const PROGRESS_ANIMATION_MS = 400;

@@ -26,3 +26,13 @@ export const TEXT_VARIANTS = {
   // Tab, weekday and chart labels only.
   label: { fontFamily: FONT_FAMILY.semibold, fontSize: 13, lineHeight: 16 },
 };
+
+const MAX_FONT_SCALE = 2;
+
+// As in the system's own type scale, text that is already large grows less than body text.
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.2, title: 1.4, heading: 1.6, label: 1.1 };
+
+/** Returns the largest system font scale that applies to `variant`. */
+export function getMaxFontScale(variant) {
+  return MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE;
+}

@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from './dates';
+import { countDaysBetween, MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from './dates';
 
 const DATE_TIME_OPTIONS = {
   full: { weekday: 'long', day: 'numeric', month: 'long' }, // Friday 8 January
@@ -31,9 +31,20 @@ export function formatDate(date, style = 'long') {
   return formatUtcDate(date, style);
 }
 
+const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** Formats `date` as 'Yesterday', 'Today' or 'Tomorrow', or else in full. */
+export function formatRelativeDate(date, currentDate) {
+  return RELATIVE_DAY_NAMES[countDaysBetween(currentDate, date)] ?? formatDate(date, 'full');
+}
+
 /** Formats an 'HH:mm' time in the device locale. */
 export function formatTime(time) {
   return formatUtcDate(`1970-01-01T${time}:00Z`, 'time');
+}
+
+export function formatTimeRange(startTime, endTime) {
+  return `${formatTime(startTime)}–${formatTime(endTime)}`;
 }
 
 /** Formats `value` in the device locale, with grouping separators. */
