@@ -1,6 +1,6 @@
 import { calculateBaseKcal, hasLowBmi } from './calories';
 import { hasHealthCondition } from './profile';
-import { PHASE_COUNT } from './programme';
+import { PHASE_COUNT, WEEKS_PER_PHASE } from './programme';
 
 export const INITIAL_WINDOW_HOURS = 12;
 
@@ -11,8 +11,17 @@ const REDUCED_INITIAL_CARDIO_MINUTES = 10;
 const CARDIO_MINUTES_PER_REVIEW = 5;
 
 /** Returns the window length after `reviewCount` reviews, never below `targetWindowHours`. */
-export function calculateWindowHours({ targetWindowHours, reviewCount }) {
+function calculateWindowHours({ targetWindowHours, reviewCount }) {
   return Math.max(targetWindowHours, INITIAL_WINDOW_HOURS - reviewCount);
+}
+
+/** Returns each window length on the way to `targetWindowHours`, with its earliest week. */
+export function listWindowStages(targetWindowHours) {
+  const length = INITIAL_WINDOW_HOURS - targetWindowHours + 1;
+  return Array.from({ length }, (_, reviewCount) => ({
+    week: Math.max(1, reviewCount * WEEKS_PER_PHASE),
+    windowHours: calculateWindowHours({ targetWindowHours, reviewCount }),
+  }));
 }
 
 function calculateCardioMinutes(profile, reviewCount) {

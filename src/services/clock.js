@@ -1,0 +1,4 @@
+/** @typedef {{ now: () => number }} Clock */
+
+/** @type {Clock} */
+export const clock = { now: () => Date.now() };

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const shoppingListSlice = createSlice({
+  name: 'shoppingList',
+  initialState: {},
+  reducers: {},
+});

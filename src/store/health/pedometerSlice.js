@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const pedometerSlice = createSlice({ name: 'pedometer', initialState: {}, reducers: {} });

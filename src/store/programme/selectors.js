@@ -1,0 +1,33 @@
+import { findPlanForDate } from 'domain/plans';
+import { PROFILE_ID } from 'domain/profile';
+import { getProgrammePosition } from 'domain/programme';
+import { selectCurrentDate } from 'store/app/slice';
+import { selectAllRecords, selectRecord } from 'store/records/selectors';
+
+/** @returns {import('domain/types').Profile} */
+export function selectProfile(state) {
+  return selectRecord(state, 'profile', { id: PROFILE_ID });
+}
+
+/** Returns the plans, sorted by `effectiveDate`. */
+export function selectPlans(state) {
+  return selectAllRecords(state, 'plans');
+}
+
+export function selectHasProgramme(state) {
+  return selectProfile(state) !== undefined && selectPlans(state).length > 0;
+}
+
+/** @returns {import('domain/types').Plan} */
+export function selectPlanForDate(state, date) {
+  return findPlanForDate(selectPlans(state), date);
+}
+
+export function selectCurrentPlan(state) {
+  return selectPlanForDate(state, selectCurrentDate(state));
+}
+
+/** Returns the current 1-based programme week, which keeps counting after week 24. */
+export function selectProgrammeWeek(state) {
+  return getProgrammePosition(selectProfile(state).startDate, selectCurrentDate(state)).week;
+}

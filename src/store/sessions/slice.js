@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sessionsSlice = createSlice({ name: 'sessions', initialState: {}, reducers: {} });
