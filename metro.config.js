@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./metro.shared.config');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('lottie');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,3 @@
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+
+export const ACCOUNT_ROUTES = [{ name: 'DeleteAccount', getComponent: () => DeleteAccountScreen }];

@@ -1,0 +1,69 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { Button } from 'components/Button';
+import { Dialog } from 'components/Dialog';
+import { useAsyncAction } from 'hooks/useAsyncAction';
+import { selectAccessLevel } from 'store/access';
+import { selectUser } from 'store/account/slice';
+import { completeSignIn, countUnsyncedChanges, selectHasOtherOwner } from 'store/account/thunks';
+import { formatCount } from 'utils/format';
+
+/**
+ * Signs in with the `Session` that `requestSession(formValues)` resolves with. Returns the
+ * `submission`, and a `warningDialog` to render, which appears when signing in would discard
+ * another account's unsynced changes.
+ */
+export function useAuthentication(requestSession, { isNewAccount = false } = {}) {
+  const store = useStore();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { productId = null } = useRoute().params ?? {};
+  const [conflict, setConflict] = useState(null);
+
+  async function signIn(session) {
+    const stateBefore = store.getState();
+    await dispatch(completeSignIn(session, { isNewAccount, checkoutProductId: productId }));
+
+    // A wipe or a new access level replaces the whole stack, this screen included.
+    const isStackReplaced =
+      selectHasOtherOwner(stateBefore, session.user) ||
+      selectAccessLevel(stateBefore) !== selectAccessLevel(store.getState());
+    if (isStackReplaced) return;
+    if (productId === null) {
+      navigation.popToTop();
+    } else {
+      navigation.popTo('Paywall', undefined, { merge: true });
+      navigation.navigate('ConfirmPurchase', { productId });
+    }
+  }
+
+  const submission = useAsyncAction(async (formValues) => {
+    const session = await requestSession(formValues);
+    const hasOtherOwner = selectHasOtherOwner(store.getState(), session.user);
+    const unsyncedCount = hasOtherOwner ? await dispatch(countUnsyncedChanges()) : 0;
+
+    if (unsyncedCount > 0) {
+      const { email } = selectUser(store.getState());
+      const isConfirmed = await new Promise((resolve) =>
+        setConflict({ email, unsyncedCount, resolve }),
+      );
+      setConflict(null);
+      if (!isConfirmed) return;
+    }
+    await signIn(session);
+  });
+
+  const warningDialog = conflict && (
+    <Dialog
+      title="Switch account?"
+      message={`This phone has ${formatCount(conflict.unsyncedCount, 'change')} not yet saved to ${conflict.email}. Switching clears this phone. To keep everything, go back and sign in with that address.`}
+      dismissLabel="Go back"
+      onDismiss={() => conflict.resolve(false)}
+    >
+      <Button variant="danger" label="Discard and switch" onPress={() => conflict.resolve(true)} />
+    </Dialog>
+  );
+
+  return { submission, warningDialog };
+}

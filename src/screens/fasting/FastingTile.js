@@ -1,0 +1,3 @@
+export function FastingTile() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FoodScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthDataRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MealLogPhoto() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotoDraftList() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReviewDueCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReleaseCard() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export const PLAYER_ROUTES = [];
+export const PROGRAMME_ROUTES = [];

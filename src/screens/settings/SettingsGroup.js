@@ -1,0 +1,3 @@
+export function SettingsGroup() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WaterTile() {
+  return null;
+}
