@@ -1,18 +1,14 @@
-// Writes the app icon and its variants from one mark: a figure in mid-stride.
+// Writes the app icon and its variants from one mark: an M in mid-stride.
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 
-// The canvas is 100 units square and centred on the origin. The mark fits a circle of that size.
+// The canvas is 100 units square and centred on the origin. The mark's radius is 54 units.
 const MARK = `
-  <circle cx="7" cy="-37.5" r="9.5" fill="white"/>
-  <g fill="none" stroke="white" stroke-linecap="round" stroke-linejoin="round">
-    <path id="torso" d="M3,-17 L-1.5,5" stroke-width="15"/>
-    <path id="arms" d="M-23,3 L-16,-13 L1,-20 L5,-19 L14,-5 L28,-2" stroke-width="8.5"/>
-    <path id="front-leg" d="M0,5 L14,19 L21,39" stroke-width="11"/>
-    <path id="rear-leg" d="M-3.5,5 L-9,24 L-24,38" stroke-width="11"/>
-  </g>`;
+  <circle cx="5" cy="-34" r="10" fill="white"/>
+  <path d="M-28,33 L-36,26 Q-22,15 -16,-16 L1,8 L21,-16 Q21,10 27,33 L37,30"
+    fill="none" stroke="white" stroke-width="12" stroke-linecap="round" stroke-linejoin="round"/>`;
 
 const GRADIENT = `
   <linearGradient id="brand" x1="0" y1="0" x2="1" y2="1">
@@ -30,8 +26,8 @@ const ICONS = [
   // Android's safe zone is a circle of 66/108 of the canvas.
   { name: 'adaptive-icon', sizePx: 1024, markScale: 0.5 },
   // Android masks the splash icon to a circle.
-  { name: 'splash-icon', sizePx: 1024, markScale: 0.66, background: renderTile(50) },
-  { name: 'notification-icon', sizePx: 96, markScale: 0.94 },
+  { name: 'splash-icon', sizePx: 1024, markScale: 0.62, background: renderTile(50) },
+  { name: 'notification-icon', sizePx: 96, markScale: 1 },
 ];
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });

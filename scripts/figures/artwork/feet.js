@@ -24,6 +24,14 @@ const FEET = {
       skin,
     ),
   ],
+  // Resting on the opposite knee: the shin arrives from +x and the toes hang towards the viewer.
+  crossed: ({ skin }) => [
+    createFill(
+      'M0,-2.9 C-2.4,-3 -4.4,-5.4 -6.8,-4.2 C-9,-3 -8.6,-0.2 -10.4,2 C-12,3.8 -14.6,4.6 -15.8,7 C-17.4,9.6 -17.2,11.4 -15.4,11.6 C-13.4,12 -11.6,11.2 -9.8,9.4 C-6.6,6.4 -3.4,3.4 0,2.9 Z',
+      skin,
+    ),
+    createStroke(['M-13.6,8.2 L-15.4,11', 'M-12.2,9.2 L-13.5,11.3'], COLORS.skinLine, 0.24, 0.65),
+  ],
   front: ({ skin }) => [
     createFill(
       'M-2.8,-1.5 C-3.3,1 -3.4,3 -3.2,5.4 C-3.2,7.6 -1.8,8.3 0.4,8.3 C3,8.3 6.4,8 7.1,6.8 C7.5,5.4 3.4,2.6 2.8,-1.5 Z',

@@ -3,25 +3,33 @@ import { IDENTITY_TRANSFORM } from '../geometry/vectors.js';
 
 /** Draw order, lowest first. Parts with equal values keep the order of their creation. */
 export const Z_INDEX = {
-  breathDisc: -1,
-  floor: 0,
-  furniture: 1,
-  farArm: 2,
-  farEquipment: 3,
-  farHand: 4,
-  body: 5,
-  bodyGlow: 6,
-  upperArm: 7,
-  armGlow: 8,
-  forearm: 9,
-  equipment: 10,
-  hand: 11,
-  arrow: 12,
+  breathDisc: 0,
+  floor: 1,
+  furniture: 2,
+  farArm: 3,
+  farEquipment: 4,
+  farHand: 5,
+  body: 6,
+  bodyGlow: 7,
+  seatedShin: 8,
+  upperArm: 9,
+  armGlow: 10,
+  forearm: 11,
+  equipment: 12,
+  hand: 13,
+  arrow: 14,
 };
 
-function parsePaths(paths) {
-  return [paths].flat().map((path) => (typeof path === 'string' ? parsePath(path) : path));
+// Artwork is requested at every frame, so each string is parsed once.
+const pathsByData = new Map();
+
+function resolvePath(path) {
+  if (typeof path !== 'string') return path;
+  if (!pathsByData.has(path)) pathsByData.set(path, parsePath(path));
+  return pathsByData.get(path);
 }
+
+const parsePaths = (paths) => [paths].flat().map(resolvePath);
 
 /** `paths` is a Path, SVG path data, or an array of either. */
 export function createFill(paths, color, opacity = 1) {

@@ -42,6 +42,10 @@ export function transformPoint({ position, rotationDeg, scale = [1, 1] }, [x, y]
   return addVectors(position, rotatePoint([x * scale[0], y * scale[1]], rotationDeg));
 }
 
+export function mirrorTransform({ position, rotationDeg, scale = [1, 1] }) {
+  return { position: mirrorPoint(position), rotationDeg: -rotationDeg, scale: mirrorPoint(scale) };
+}
+
 /** Returns the rotation that points the local +y axis from `start` to `end`. */
 export function getDirectionDeg(start, end) {
   return -toDegrees(Math.atan2(end[0] - start[0], end[1] - start[1]));

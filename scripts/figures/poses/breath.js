@@ -1,5 +1,5 @@
 import { createBreathArrows, createBreathDisc } from '../scene/cues.js';
-import { FRONT_GLOWS, SIDE_GLOWS } from '../scene/glows.js';
+import { FLANK_GLOWS, SIDE_GLOWS } from '../scene/glows.js';
 import {
   FRONT_SEATED,
   FRONT_SEATED_PROPS,
@@ -18,7 +18,7 @@ export const BREATH_FIGURES = {
     closeUpHeight: 42,
     pose: {
       ...SEATED,
-      nearArm: { space: 'waist', joint: [-9, 0], target: [0, 2], handDeg: 92, hand: 'open' },
+      nearArm: { space: 'waist', joint: [-14, -2], target: [-1, 3], handDeg: 92, hand: 'open' },
       farArm: {
         space: 'chest',
         joint: [7, 15],
@@ -31,7 +31,7 @@ export const BREATH_FIGURES = {
     keyframes: createBreath({
       bellyExpansion: 4.5,
       thoracicBendDeg: -2,
-      nearArm: { joint: [-7, 0.4], target: [4, 2] },
+      nearArm: { joint: [-12, -1], target: [3, 3] },
     }),
     props: SEATED_PROPS,
     guides: [
@@ -59,7 +59,7 @@ export const BREATH_FIGURES = {
     props: FRONT_SEATED_PROPS,
     guides: [
       createBreathDisc({ center: [0, -86], radius: 48 }),
-      FRONT_GLOWS.ribs,
+      ...FLANK_GLOWS,
       ...createBreathArrows({ from: [26, -67], to: [39, -67] }),
       ...createBreathArrows({ from: [-26, -67], to: [-39, -67] }),
     ],
@@ -73,24 +73,18 @@ export const BREATH_FIGURES = {
       arms: { shoulderDeg: 158, elbowDeg: 16, wristDeg: 8 },
     }),
     props: [FRONT_SHADOW],
-    guides: [createBreathDisc({ center: [0, -112], radius: 82 }), FRONT_GLOWS.ribs],
+    guides: [createBreathDisc({ center: [0, -112], radius: 82 })],
   },
   'resting-breath': {
     view: 'side',
     pose: {
       ...SUPINE,
-      arms: {
-        joint: [-20, -4],
-        target: [-21, -24.6],
-        hand: 'flat',
-        handDeg: 96,
-        fingerCurlDeg: 14,
-      },
+      arms: { joint: [-27, -4], target: [-20, -20], handDeg: 112, fingerCurlDeg: 25 },
     },
     keyframes: createBreath({
       bellyExpansion: 4.5,
       ribExpansion: 0.6,
-      arms: { target: [-21, -28] },
+      arms: { target: [-21, -24] },
     }),
     props: [SUPINE_MAT],
     guides: [

@@ -45,11 +45,11 @@ export const CARDIO_FIGURES = {
     loopSeconds: 1.2,
     getPose: createGait({
       stanceLength: 58,
-      hipHeight: 81.6,
+      hipHeight: 82.6,
       hipBounce: 1.2,
       leanDeg: 8,
       inclineDeg: INCLINE_DEG,
-      arm: { hand: 'grip', shoulderDeg: -8, shoulderSwingDeg: 22, elbowDeg: 62, elbowSwingDeg: 10 },
+      arm: { hand: 'grip', shoulderDeg: -8, shoulderSwingDeg: 22, elbowDeg: 48, elbowSwingDeg: 10 },
     }),
     props: [createTreadmill({ inclineDeg: INCLINE_DEG })],
     guides: [SIDE_GLOWS.buttock],

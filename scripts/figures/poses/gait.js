@@ -5,17 +5,18 @@ import { plantFoot } from '../rig/constraints.js';
 const FOOT_FLAT_PHASE = 0.12;
 const HEEL_OFF_PHASE = 0.3;
 const TOE_OFF_PHASE = 0.6;
-const TOES_STRAIGHT_PHASE = 0.73;
+const TOES_STRAIGHT_PHASE = 0.92;
 const LOWEST_HIP_PHASE = 0.03;
 
 const HEEL_STRIKE_DEG = 17;
 const TOE_OFF_DEG = 48;
+
 // The fraction of the stance length by which the foot lands ahead of the hip.
 const HEEL_STRIKE_RATIO = 0.4;
 const SWING_SLOPES = {
   x: { startSlope: -6, endSlope: -22 },
-  y: { startSlope: -17, endSlope: 9 },
-  footDeg: { startSlope: -80, endSlope: 0 },
+  y: { startSlope: -19, endSlope: 9 },
+  footDeg: { startSlope: -50, endSlope: 0 },
 };
 
 function getStanceLeg(phase, stanceLength) {
@@ -30,15 +31,17 @@ function getStanceLeg(phase, stanceLength) {
 function getSwingLeg(phase, stanceLength) {
   const toeOff = getStanceLeg(TOE_OFF_PHASE, stanceLength);
   const heelStrike = getStanceLeg(0, stanceLength);
+  const swingProgress = getRamp(phase, TOE_OFF_PHASE, 1);
+
   const interpolateSwing = (start, end, slopes) =>
-    interpolateHermite({ start, end, ...slopes }, getRamp(phase, TOE_OFF_PHASE, 1));
+    interpolateHermite({ start, end, ...slopes }, swingProgress);
   return {
     target: [
       interpolateSwing(toeOff.target[0], heelStrike.target[0], SWING_SLOPES.x),
       interpolateSwing(toeOff.target[1], heelStrike.target[1], SWING_SLOPES.y),
     ],
     footDeg: interpolateSwing(toeOff.footDeg, heelStrike.footDeg, SWING_SLOPES.footDeg),
-    toeBendDeg: TOE_OFF_DEG * (1 - getRamp(phase, TOE_OFF_PHASE, TOES_STRAIGHT_PHASE)) ** 2,
+    toeBendDeg: TOE_OFF_DEG * (1 - getRamp(phase, TOE_OFF_PHASE, TOES_STRAIGHT_PHASE)),
   };
 }
 

@@ -1,7 +1,9 @@
-import { addVectors, interpolatePoint } from '../geometry/vectors.js';
-import { createArrow } from '../scene/cues.js';
+import { solveJoint } from '../geometry/inverseKinematics.js';
+import { addVectors, getDirectionDeg, rotatePoint } from '../geometry/vectors.js';
+import { ARM_LENGTHS } from '../rig/skeleton.js';
+import { createArrow, createCircularArrows } from '../scene/cues.js';
 import { createMat } from '../scene/furniture.js';
-import { FRONT_GLOWS, SIDE_GLOWS } from '../scene/glows.js';
+import { FRONT_GLOWS, SHOULDER_GLOWS, SIDE_GLOWS } from '../scene/glows.js';
 import {
   ALL_FOURS,
   BESIDE_CHAIR,
@@ -16,51 +18,70 @@ import {
   HAND_ON_SEAT,
   SEATED,
   SEATED_PROPS,
-  STANDING,
-  STANDING_SHADOW,
 } from './stances.js';
 import { createGlide, createRepetition } from './timing.js';
 
 // Chest coordinates.
-const SHOULDER_TOP = [-2, -14];
-const ELBOW_ORBIT = { center: [3, -7], radiusX: 21, radiusY: 22 };
-const WRIST_TO_ELBOW_RATIO = 0.27;
+const SHOULDER_JOINT = [13.4, -9];
+const SHOULDER_TOP = [12.5, -13.5];
+const CURLED_HAND_LENGTH = 12.5;
+const FOREARM_SCALE = 0.9;
+// The curled fingertips end this far round from the direction of the palm.
+const FINGERTIP_OFFSET_DEG = 36;
 
-/** The elbows travel forwards, up, back and down. */
+/** The elbows rise in front of her, where they are foreshortened, and come down wide. */
 function getShoulderRollPose(progress) {
   const angle = 2 * Math.PI * progress;
-  const { center, radiusX, radiusY } = ELBOW_ORBIT;
-  const joint = addVectors(center, [radiusX * Math.sin(angle), radiusY * Math.cos(angle)]);
-  const target = interpolatePoint(SHOULDER_TOP, joint, WRIST_TO_ELBOW_RATIO);
+  const abductionDeg = 70 - 38 * Math.cos(angle);
+  const foreshortening = 0.87 - 0.15 * Math.sin(angle);
+  const joint = addVectors(
+    SHOULDER_JOINT,
+    rotatePoint([0, ARM_LENGTHS.upper * foreshortening], -abductionDeg),
+  );
+  const target = solveJoint({
+    root: joint,
+    target: SHOULDER_TOP,
+    upperLength: ARM_LENGTHS.lower * foreshortening * FOREARM_SCALE,
+    lowerLength: CURLED_HAND_LENGTH,
+    bend: -1,
+  });
+  const hand = { hand: 'flat', isHandFlipped: true, fingerCurlDeg: 45 };
+  const handDeg = -getDirectionDeg(target, SHOULDER_TOP) - FINGERTIP_OFFSET_DEG;
   return {
-    ...STANDING,
-    shoulderProtraction: 2 * Math.sin(angle),
-    arms: { space: 'chest', joint, target, hand: 'grip', hasOutline: true },
+    ...FRONT_STANDING,
+    arms: { ...hand, space: 'chest', joint, target, handDeg, hasOutline: true },
   };
 }
 
 export const GLIDE_FIGURES = {
   'shoulder-rolls': {
-    view: 'side',
+    view: 'front',
     loopSeconds: 4,
     closeUpHeight: 70,
-    peakProgress: 0.7,
-    stillProgress: 0.22,
+    peakProgress: 0.6,
+    stillProgress: 0.76,
     getPose: getShoulderRollPose,
-    props: [STANDING_SHADOW],
-    guides: [SIDE_GLOWS.shoulder],
+    props: [FRONT_SHADOW],
+    guides: [...SHOULDER_GLOWS, createCircularArrows({ center: [41, -99] })],
   },
   'arm-glide': {
     view: 'front',
     loopSeconds: 5,
-    closeUpHeight: 66,
+    closeUpHeight: 56,
     pose: {
       ...FRONT_STANDING,
-      leftArm: { shoulderDeg: 58, elbowDeg: 125, wristDeg: 35, hand: 'flat', fingerCurlDeg: 10 },
+      leftArm: {
+        shoulderDeg: 62,
+        elbowDeg: 120,
+        wristDeg: 15,
+        hand: 'flat',
+        fingerCurlDeg: 30,
+        isHandFlipped: true,
+      },
       rightArm: FRONT_HANGING_ARM,
     },
     keyframes: createGlide({
-      leftArm: { shoulderDeg: 80, elbowDeg: 2, wristDeg: 75, fingerCurlDeg: -8 },
+      leftArm: { shoulderDeg: 80, elbowDeg: 2, wristDeg: -52, fingerCurlDeg: -8 },
     }),
     props: [FRONT_SHADOW],
     guides: [FRONT_GLOWS.leftUpperArm],
@@ -112,17 +133,17 @@ export const GLIDE_FIGURES = {
     loopSeconds: 5,
     pose: {
       ...FRONT_FEET_APART,
-      hip: [-9, -83.6],
-      pelvisTiltDeg: 8,
-      lumbarBendDeg: 2,
-      thoracicBendDeg: -11,
+      hip: [-11, -82.8],
+      pelvisTiltDeg: 10,
+      lumbarBendDeg: 3,
+      thoracicBendDeg: -14,
       arms: FRONT_HAND_ON_HIP,
     },
     keyframes: createGlide({
-      hip: [9, -83.6],
-      pelvisTiltDeg: -8,
-      lumbarBendDeg: -2,
-      thoracicBendDeg: 11,
+      hip: [11, -82.8],
+      pelvisTiltDeg: -10,
+      lumbarBendDeg: -3,
+      thoracicBendDeg: 14,
     }),
     props: [FRONT_SHADOW],
     guides: [

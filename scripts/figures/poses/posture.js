@@ -1,7 +1,7 @@
 import { createArrow } from '../scene/cues.js';
 import { createBand } from '../scene/equipment.js';
 import { createRearWall } from '../scene/furniture.js';
-import { FRONT_GLOWS, SIDE_GLOWS } from '../scene/glows.js';
+import { SHOULDER_GLOWS, SIDE_GLOWS } from '../scene/glows.js';
 import {
   CHAIR_EDGE_PROPS,
   FRONT_FEET_APART,
@@ -21,13 +21,12 @@ const BAND_BETWEEN_FISTS = createBand([
   { space: 'leftHand', point: [0, 0] },
   { space: 'rightHand', point: [0, 0] },
 ]);
-const SHOULDER_GLOWS = [FRONT_GLOWS.leftShoulder, FRONT_GLOWS.rightShoulder];
 
 export const POSTURE_FIGURES = {
   'chin-tuck': {
     view: 'side',
     loopSeconds: 5,
-    closeUpHeight: 72,
+    closeUpHeight: 58,
     pose: { ...SEATED, neckDeg: 26, headDeg: -29, arms: HAND_ON_THIGH },
     keyframes: createPausedRepetition({ neckDeg: -9, headDeg: 14 }),
     props: SEATED_PROPS,
@@ -68,7 +67,7 @@ export const POSTURE_FIGURES = {
     closeUpHeight: 60,
     pose: {
       ...FRONT_STANDING,
-      arms: { space: 'chest', joint: [18, -1], target: [21, 1], hand: 'fist', handDeg: 0 },
+      arms: { space: 'chest', joint: [21, 4], target: [21, 0], hand: 'fist', handDeg: 0 },
     },
     keyframes: createRepetition({ arms: { joint: [40, -3], target: [65, -1] } }),
     props: [FRONT_SHADOW, BAND_BETWEEN_FISTS],
@@ -83,13 +82,13 @@ export const POSTURE_FIGURES = {
       arms: {
         space: 'chest',
         joint: [18, 19.5],
-        target: [11, 16],
+        target: [11, 15],
         hand: 'fist',
         handDeg: 0,
         hasOutline: true,
       },
     },
-    keyframes: createRepetition({ arms: { target: [41, 17] } }),
+    keyframes: createRepetition({ arms: { target: [38, 17] } }),
     props: [FRONT_SHADOW, BAND_BETWEEN_FISTS],
     guides: [
       ...SHOULDER_GLOWS,
@@ -100,9 +99,10 @@ export const POSTURE_FIGURES = {
   'y-raise': {
     view: 'side',
     loopSeconds: 5,
-    stillProgress: 0.3,
+    stillProgress: 0.24,
+    closeUpHeight: 62,
     pose: { ...STANDING, arms: { shoulderDeg: 8, elbowDeg: 3, hand: 'thumbUp' } },
-    keyframes: createRepetition({ nearArm: { shoulderDeg: 160 }, farArm: { shoulderDeg: 148 } }),
+    keyframes: createRepetition({ nearArm: { shoulderDeg: 176 }, farArm: { shoulderDeg: 166 } }),
     props: [STANDING_SHADOW],
     guides: [SIDE_GLOWS.upperBack],
   },

@@ -27,10 +27,10 @@ export const SUPINE = {
 const POINTED_FOOT = { foot: 'pointed', footDeg: -90 };
 export const KNEELING_LEG = { ...POINTED_FOOT, target: [-37.9, -4.4] };
 export const PRONE = {
-  hip: [0, -10.6],
+  hip: [0, -11],
   pelvisTiltDeg: 90,
-  nearLeg: { ...POINTED_FOOT, target: [-78, -4.4] },
-  farLeg: { ...POINTED_FOOT, target: [-78, -6.4] },
+  nearLeg: { ...POINTED_FOOT, target: [-78, -4.4], bend: 0.3 },
+  farLeg: { ...POINTED_FOOT, target: [-78, -6.4], bend: 0.3 },
 };
 
 /** With `hipPivotDeg` equal to `pelvisTiltDeg`, the body leans from the ankles in one line. */
@@ -59,6 +59,8 @@ export const HAND_ON_HIP = {
 };
 
 export const placeHandOnFloor = (x) => ({ target: [x, -PALM_DEPTH], hand: 'flat', handDeg: 90 });
+/** For `SUPINE`. */
+export const ARM_ON_MAT = { ...placeHandOnFloor(6), joint: [-17.5, -3.8] };
 export const placeHandOnWall = (wallX, height) => ({
   target: [wallX - PALM_DEPTH, -height],
   hand: 'flat',
@@ -101,8 +103,9 @@ export const FRONT_FEET_APART = {
   rightLeg: placeFrontFoot(15),
 };
 
-const FRONT_SEATED_LEG = { joint: [11.5, -43], target: [10.5, -5], hasOutline: true };
+const FRONT_SEATED_LEG = { joint: [11.5, -44], target: [10.5, -7] };
 export const FRONT_SEATED = {
+  hasLap: true,
   hip: [0, SEATED_HIP_Y],
   leftLeg: FRONT_SEATED_LEG,
   rightLeg: FRONT_SEATED_LEG,
@@ -126,8 +129,8 @@ export const CHAIR_EDGE_PROPS = [
 ];
 export const FRONT_SEATED_PROPS = [FRONT_SHADOW, createFrontChair({ x: 0 })];
 export const BAND_BETWEEN_HANDS = createBand([{ space: 'leftHand' }, { space: 'rightHand' }]);
-export const SUPINE_MAT = createMat({ left: -88, right: 76 });
-export const PRONE_MAT = createMat({ left: -103, right: 92 });
+export const SUPINE_MAT = createMat({ left: -86, right: 73 });
+export const PRONE_MAT = createMat({ left: -101, right: 91 });
 
 /** The chair is on her far side, which leaves room for the near leg to move forwards. */
 export const BESIDE_CHAIR = {

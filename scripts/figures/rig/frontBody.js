@@ -2,7 +2,7 @@
 import { getHeadShapes, REAR_HAIR } from '../artwork/heads.js';
 import { COLORS } from '../artwork/palette.js';
 import { createFill, createPart, mapShape } from '../artwork/shapes.js';
-import { createSpline, markCorner, parseSymmetricPaths } from '../geometry/paths.js';
+import { createRectangle, createSpline, mapPath, markCorner } from '../geometry/paths.js';
 import { getRamp, interpolatePoint, normalizeAngle, transformPoint } from '../geometry/vectors.js';
 import { createHeadPart } from './head.js';
 import { createArmParts, createLegParts } from './limbs.js';
@@ -23,11 +23,15 @@ const NECKLINES = {
   ],
 };
 const HEM_CENTER = [0, 4.4];
-const CROTCH = [0, -9];
-const BUST_SHADOW = createFill(
-  parseSymmetricPaths('M2,30.2 C5,28.4 10,28.6 12.6,32 C11.4,27 5,26.6 2,30.2 Z'),
+const CROTCH = [0, -11];
+const LAP = createRectangle({ left: -20, top: -11, right: 20, bottom: 10, radius: 9 });
+const FOLDS = createFill(
+  [
+    'M-12,31.6 C-7,28.6 7,28.6 12,31.6 C9,26.4 -9,26.4 -12,31.6 Z',
+    'M14,19.6 C11,16.4 7,14.8 2,14 C7,13.8 12,15 14.6,17.6 Z',
+  ],
   COLORS.topShade,
-  0.4,
+  0.3,
 );
 
 /** Returns 0 for a hanging arm, 180 for one overhead, and negative values across the body. */
@@ -58,7 +62,7 @@ function getLandmarks({ pose, bones }, side) {
 
   return {
     top: {
-      hem: markCorner(getPoint(18, 6.4)),
+      hem: markCorner(getPoint(18, pose.hasLap ? 8.6 : 6.4)),
       upperHip: getPoint(16, 13.6),
       waist: getPoint(13.7 + pose.ribExpansion * 0.7, 22.5),
       ribs: getPoint(14.9 + pose.ribExpansion, 33),
@@ -74,7 +78,8 @@ function getLandmarks({ pose, bones }, side) {
     pelvis: {
       waist: markCorner(getPoint(16, 11)),
       hip: getPoint(18.9, -1),
-      thigh: markCorner(transformPoint(thigh, [9.3, thigh.length * 0.36])),
+      outerThigh: markCorner(transformPoint(thigh, [9.3, thigh.length * 0.36])),
+      innerThigh: markCorner(transformPoint(thigh, [-8.6, thigh.length * 0.36])),
     },
     neck: {
       base: markCorner(getPoint(9, 43)),
@@ -99,19 +104,21 @@ export function createFrontBody(skeleton, figure) {
     ...Object.values(right[name]).reverse(),
   ];
 
-  const pelvis = createSpline(joinSides('pelvis', [markCorner(getPoint(CROTCH))]));
+  const pelvis = skeleton.pose.hasLap
+    ? createFill(mapPath(LAP, getPoint), COLORS.lap)
+    : createFill(createSpline(joinSides('pelvis', [getPoint(CROTCH)])), COLORS.leggings);
   const topOutline = createSpline([
     ...joinSides('top', NECKLINES[figure.view].map(getPoint)),
     getPoint(HEM_CENTER),
   ]);
   const top = [createFill(topOutline, COLORS.top)];
-  if (figure.view === 'front') top.push(mapShape(BUST_SHADOW, getPoint));
+  if (figure.view === 'front') top.push(mapShape(FOLDS, getPoint));
   // The left arm crosses in front of the right upper arm and behind the right forearm.
   const [rightUpperArm, ...rightLowerArm] = createArmParts(skeleton, 'right');
 
   return [
     createHeadPart('rearHair', [REAR_HAIR], skeleton),
-    createPart('pelvis', [createFill(pelvis, COLORS.leggings)]),
+    createPart('pelvis', [pelvis]),
     ...createLegParts(skeleton, 'right', figure),
     ...createLegParts(skeleton, 'left', figure),
     createPart('neck', [createFill(createSpline(joinSides('neck')), COLORS.skin)]),

@@ -59,6 +59,17 @@ const FRONT_LEG = {
   ],
 };
 
+// Seated and seen from the front, the knee is nearer to the viewer and so larger.
+const LAP_LEG = {
+  thigh: [createSection(0, 9.4), createSection(0.5, 8.8), createSection(1, 6.8)],
+  shin: [
+    createSection(0, 6.8),
+    createSection(0.3, 6.2),
+    createSection(0.56, 4.9, 4.6),
+    createSection(0.82, 3.2),
+  ],
+};
+
 const CAP_ANGLES_DEG = [45, 90, 135];
 const SLEEVE_GRADIENT = { isRadial: false, start: [0, 0], end: [0, 13] };
 
@@ -90,7 +101,11 @@ function createForearmEdges(length) {
   const edges = [getFrontEdge, getBackEdge].map((getEdge) =>
     createSpline(getEdge(FOREARM, length), { isClosed: false }),
   );
-  return createStroke(edges, COLORS.skinLine, 0.35, 0.7);
+  return createStroke(edges, COLORS.skinLine, 0.3, 0.7);
+}
+
+function createBonePart(bones, name, shapes, zIndex) {
+  return createPart(name, shapes, { transform: bones[name], zIndex });
 }
 
 export function createArmParts({ pose, bones }, side) {
@@ -99,8 +114,6 @@ export function createArmParts({ pose, bones }, side) {
   const tones = isFar ? FAR_TONES : NEAR_TONES;
   const upperLength = bones[`${side}UpperArm`].length;
   const lowerLength = bones[`${side}Forearm`].length;
-  const createBonePart = (name, shapes, zIndex) =>
-    createPart(side + name, shapes, { transform: bones[side + name], zIndex });
   const stops = [tones.shoulder, tones.sleeve].map((color, offset) => ({
     offset,
     color,
@@ -117,10 +130,11 @@ export function createArmParts({ pose, bones }, side) {
   const forearm = [createFill(createOutline(FOREARM, lowerLength), tones.skin)];
   if (limb.hasOutline) forearm.push(createForearmEdges(lowerLength));
   return [
-    createBonePart('UpperArm', upperArm, isFar ? Z_INDEX.farArm : Z_INDEX.upperArm),
-    createBonePart('Forearm', forearm, isFar ? Z_INDEX.farArm : Z_INDEX.forearm),
+    createBonePart(bones, `${side}UpperArm`, upperArm, isFar ? Z_INDEX.farArm : Z_INDEX.upperArm),
+    createBonePart(bones, `${side}Forearm`, forearm, isFar ? Z_INDEX.farArm : Z_INDEX.forearm),
     createBonePart(
-      'Hand',
+      bones,
+      `${side}Hand`,
       createHandShapes(limb, tones),
       isFar && !limb.isHandInFront ? Z_INDEX.farHand : Z_INDEX.hand,
     ),
@@ -130,26 +144,26 @@ export function createArmParts({ pose, bones }, side) {
 export function createLegParts({ pose, bones }, side, { view, hasShoes }) {
   const limb = pose[`${side}Leg`];
   const tones = side === 'far' ? FAR_TONES : NEAR_TONES;
-  const sections = view === 'side' ? SIDE_LEG : FRONT_LEG;
+  const frontSections = pose.hasLap ? LAP_LEG : FRONT_LEG;
+  const sections = view === 'side' ? SIDE_LEG : frontSections;
   const shinLength = bones[`${side}Shin`].length;
-  const createBonePart = (name, shapes) =>
-    createPart(side + name, shapes, { transform: bones[side + name] });
+  const shinZIndex = pose.hasLap ? Z_INDEX.seatedShin : Z_INDEX.body;
 
   const thigh = createFill(
     createOutline(sections.thigh, bones[`${side}Thigh`].length),
-    tones.leggings,
+    pose.hasLap ? COLORS.lap : tones.leggings,
   );
   const shinOutline = createOutline(sections.shin, shinLength, { hasHem: true });
   const shin = [
     createFill(createOutline(ANKLE, shinLength), tones.skin),
     createFill(shinOutline, tones.leggings),
   ];
-  if (limb.hasOutline) shin.push(createStroke(shinOutline, COLORS.seam, 0.45));
+
   const foot = limb.foot ?? (hasShoes ? `${view}Shoe` : view);
   const { toeBendDeg } = bones[`${side}Foot`];
   return [
-    createBonePart('Thigh', [thigh]),
-    createBonePart('Shin', shin),
-    createBonePart('Foot', createFootShapes({ foot, toeBendDeg }, tones)),
+    createBonePart(bones, `${side}Thigh`, [thigh]),
+    createBonePart(bones, `${side}Shin`, shin, shinZIndex),
+    createBonePart(bones, `${side}Foot`, createFootShapes({ foot, toeBendDeg }, tones), shinZIndex),
   ];
 }

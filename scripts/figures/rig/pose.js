@@ -72,8 +72,10 @@ function interpolateNumbers(values, times, progress) {
 
 function interpolateValues(values, times, progress) {
   const [first] = values;
+  if (values.every((value) => value === first)) return first;
   if (typeof first === 'number') return interpolateNumbers(values, times, progress);
-  if (typeof first !== 'object') return first;
+  if (typeof first !== 'object')
+    throw new Error(`Cannot interpolate non-numeric pose values ${JSON.stringify(values)}`);
   const interpolateField = (key) =>
     interpolateValues(
       values.map((value) => value[key]),

@@ -8,17 +8,19 @@ const SAMPLE_COUNT = 16;
 const ANIMATION_FILL_RATIO = 0.9;
 const STILL_FILL_RATIO = 0.88;
 
+export function getWorldPoints(parts) {
+  return parts.flatMap(({ shapes, transform }) =>
+    shapes
+      .flatMap((shape) => shape.paths)
+      .flatMap((path) => path.vertices)
+      .map(({ point }) => transformPoint(transform, point)),
+  );
+}
+
 /** A figure with `closeUpHeight` keeps only what is above that height in view. */
 function getFramedPoints(parts, { closeUpHeight = -Infinity }) {
-  return parts
-    .filter((part) => !part.isCroppable)
-    .flatMap(({ shapes, transform }) =>
-      shapes
-        .flatMap((shape) => shape.paths)
-        .flatMap((path) => path.vertices)
-        .map(({ point }) => transformPoint(transform, point)),
-    )
-    .filter(([, y]) => -y >= closeUpHeight);
+  const points = getWorldPoints(parts.filter((part) => !part.isCroppable));
+  return points.filter(([, y]) => -y >= closeUpHeight);
 }
 
 export function getAnimationViewport(figure) {

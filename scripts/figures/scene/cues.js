@@ -1,17 +1,25 @@
 import { COLORS } from '../artwork/palette.js';
-import { createFill, createPart, createStroke, Z_INDEX } from '../artwork/shapes.js';
-import { createEllipse, createPolyline, createSpline } from '../geometry/paths.js';
-import { getDirectionDeg, getDistance, getRamp, transformPoint } from '../geometry/vectors.js';
+import { createFill, createPart, createStroke, mapShape, Z_INDEX } from '../artwork/shapes.js';
+import { createEllipse, createPolyline, createSpline, parsePath } from '../geometry/paths.js';
+import {
+  getDirectionDeg,
+  getDistance,
+  getRamp,
+  mirrorPoint,
+  transformPoint,
+} from '../geometry/vectors.js';
 
 /** The in-breath takes this fraction of a breathing loop; the out-breath is longer. */
 export const INHALE_END = 0.4;
 
-const ARROW_WIDTH = 1.3;
+const ARROW_WIDTH = 1.2;
 const ARROWHEAD = [
   [-2.6, -3],
   [0, 0],
   [2.6, -3],
 ];
+const CIRCULAR_ARROW_RADIUS = 6.5;
+const CIRCULAR_ARROW_ANGLES_DEG = [20, 65, 110, 155, 200, 245, 290];
 const FADE_DURATION = 0.06;
 const OUTWARD_INTERVAL = { start: 0, end: 0.6 };
 const EXHALED_DISC_SCALE = 0.62;
@@ -39,12 +47,9 @@ export function createArrow({
   interval = OUTWARD_INTERVAL,
 }) {
   const axis = { position: from, rotationDeg: getDirectionDeg(from, to) };
-  const middle = transformPoint(axis, [bulge, getDistance(from, to) / 2]);
-  const paths = [
-    createSpline([from, middle, to], { isClosed: false }),
-    createArrowhead(middle, to),
-  ];
-  if (isTwoWay) paths.push(createArrowhead(middle, from));
+  const control = transformPoint(axis, [2 * bulge, getDistance(from, to) / 2]);
+  const paths = [parsePath(`M${from} Q${control} ${to}`), createArrowhead(control, to)];
+  if (isTwoWay) paths.push(createArrowhead(control, from));
   const shapes = [createStroke(paths, COLORS.arrow, ARROW_WIDTH)];
   return (_, progress) =>
     createPart('arrow', shapes, {
@@ -79,4 +84,18 @@ export function createBreathDisc({ center, radius }) {
       isCroppable: true,
     });
   };
+}
+
+/** Two mirrored arrows that circle up on the inside and down on the outside. */
+export function createCircularArrows({ center }) {
+  const points = CIRCULAR_ARROW_ANGLES_DEG.map((rotationDeg) =>
+    transformPoint({ position: center, rotationDeg }, [0, CIRCULAR_ARROW_RADIUS]),
+  );
+  const paths = [
+    createSpline(points, { isClosed: false }),
+    createArrowhead(points.at(-2), points.at(-1)),
+  ];
+  const arrow = createStroke(paths, COLORS.arrow, ARROW_WIDTH);
+  const shapes = [arrow, mapShape(arrow, mirrorPoint)];
+  return () => createPart('arrow', shapes, { zIndex: Z_INDEX.arrow, isGuide: true });
 }

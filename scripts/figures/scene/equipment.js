@@ -17,24 +17,22 @@ const DUMBBELL = {
   ),
 };
 
-const getEquipmentZIndex = (side) => (side === 'far' ? Z_INDEX.farEquipment : Z_INDEX.equipment);
-
 export function createDumbbell(side) {
   return ({ bones }) =>
     createPart('dumbbell', Object.values(DUMBBELL), {
       transform: bones[`${side}Hand`],
-      zIndex: getEquipmentZIndex(side),
+      zIndex: side === 'far' ? Z_INDEX.farEquipment : Z_INDEX.equipment,
     });
 }
 
 /** A taut band through `anchors`, each `{ space, point }`. `point` defaults to a hand's grip. */
-export function createBand(anchors, { side } = {}) {
+export function createBand(anchors, zIndex = Z_INDEX.equipment) {
   return ({ bones }) => {
     const points = anchors.map(({ space, point = GRIP }) => transformPoint(bones[space], point));
     return createPart(
       'band',
       [createStroke(createPolyline(points), COLORS.equipment, BAND_WIDTH)],
-      { zIndex: getEquipmentZIndex(side) },
+      { zIndex },
     );
   };
 }

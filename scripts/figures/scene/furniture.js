@@ -3,6 +3,7 @@ import { createFill, createPart, createStroke, Z_INDEX } from '../artwork/shapes
 import { createEllipse, createRectangle, parseSymmetricPaths } from '../geometry/paths.js';
 
 export const SEAT_HEIGHT = 42.5;
+export const COUNTER_HEIGHT = 82;
 /** The top of the backrest, relative to the floor under the centre of a side-view seat. */
 export const BACKREST_TOP = [-22, -89];
 
@@ -92,7 +93,11 @@ export function createSideWall({ x, isReversed }) {
     createRectangle({ left: -1.4, top: -9, right: 9, bottom: 0.5, radius: 0.8 }),
     COLORS.slate,
   );
-  return createStaticProp('wall', [wall, skirting], { x, isReversed, isCroppable: true });
+  const props = [
+    createStaticProp('wall', [wall], { x, isReversed, isCroppable: true }),
+    createStaticProp('skirting', [skirting], { x, isReversed }),
+  ];
+  return () => props.map((createProp) => createProp());
 }
 
 export function createRearWall() {
@@ -108,25 +113,25 @@ const COUNTER = {
     COLORS.slate,
   ),
   cabinet: createFill(
-    createRectangle({ left: 3, top: -88, right: 44, bottom: -8, radius: 1.5 }),
+    createRectangle({ left: 3, top: -80, right: 44, bottom: -8, radius: 1.5 }),
     COLORS.slateLight,
   ),
   fronts: createStroke(
     [
-      createRectangle({ left: 7, top: -82, right: 40, bottom: -70, radius: 1 }),
-      createRectangle({ left: 7, top: -66, right: 40, bottom: -13, radius: 1 }),
+      createRectangle({ left: 7, top: -74, right: 40, bottom: -63, radius: 1 }),
+      createRectangle({ left: 7, top: -59, right: 40, bottom: -13, radius: 1 }),
     ],
     COLORS.slate,
     0.6,
   ),
-  handles: createStroke(['M19,-76 L28,-76', 'M12,-60 L12,-51'], COLORS.slateDark, 1.4),
+  handles: createStroke(['M19,-68.5 L28,-68.5', 'M12,-54 L12,-45'], COLORS.slateDark, 1.4),
   worktop: createFill(
-    createRectangle({ left: 0, top: -90, right: 46, bottom: -85.6, radius: 1.4 }),
+    createRectangle({ left: 0, top: -COUNTER_HEIGHT, right: 46, bottom: -77.6, radius: 1.4 }),
     COLORS.wood,
   ),
 };
 
-/** `x` is the front edge of the worktop, which is 90 cm high. */
+/** `x` is the front edge of the worktop. */
 export function createCounter({ x }) {
   return createStaticProp('counter', Object.values(COUNTER), { x });
 }

@@ -38,14 +38,15 @@ const SHOULDER = { center: [0, 3], width: 12, length: 21, zIndex: Z_INDEX.armGlo
 const OUTER_HIP = { center: [3.5, 6], width: 13, length: 30 };
 
 export const SIDE_GLOWS = {
-  backOfNeck: createGlow('neck', { center: [-3.2, 0], width: 9, length: 19, tiltDeg: 20 }),
+  backOfNeck: createGlow('neck', { center: [-2.6, 0.5], width: 8, length: 18, tiltDeg: 14 }),
   frontOfNeck: createGlow('neck', { center: [3.6, -0.5], width: 8, length: 15, tiltDeg: -10 }),
   shoulder: createGlow('nearUpperArm', SHOULDER),
+  farShoulder: createGlow('farUpperArm', { ...SHOULDER, center: [0, -6], length: 26 }),
   chest: createGlow('chest', {
-    center: [5, -6],
-    width: 12,
-    length: 20,
-    tiltDeg: -28,
+    center: [5.5, -4],
+    width: 10,
+    length: 23,
+    tiltDeg: -24,
     zIndex: Z_INDEX.armGlow,
   }),
   upperBack: createGlow('chest', {
@@ -77,9 +78,12 @@ export const FRONT_GLOWS = {
   leftUpperArm: createGlow('leftUpperArm', { ...SHOULDER, center: [0, 10], length: 32 }),
   leftFlank: createGlow('waist', { center: [-9.5, -8], width: 13, length: 34 }),
   rightFlank: createGlow('waist', { center: [9.5, -8], width: 13, length: 34 }),
-  ribs: createGlow('chest', { center: [0, 6], width: 32, length: 18 }),
+
   leftHip: createGlow('leftThigh', OUTER_HIP),
   rightHip: createGlow('rightThigh', OUTER_HIP),
-  leftSeatedHip: createGlow('leftThigh', { center: [-4, 6], width: 13, length: 24 }),
+  leftSeatedHip: createGlow('pelvis', { center: [-13, 5], width: 11, length: 24, tiltDeg: -70 }),
   leftInnerThigh: createGlow('leftThigh', { center: [-3, 24], width: 12, length: 32 }),
 };
+
+export const SHOULDER_GLOWS = [FRONT_GLOWS.leftShoulder, FRONT_GLOWS.rightShoulder];
+export const FLANK_GLOWS = [FRONT_GLOWS.leftFlank, FRONT_GLOWS.rightFlank];

@@ -1,7 +1,10 @@
+import { mirrorTransform } from '../geometry/vectors.js';
 import { createFrontBody } from '../rig/frontBody.js';
 import { samplePose } from '../rig/pose.js';
 import { createSideBody } from '../rig/sideBody.js';
 import { solveSkeleton } from '../rig/skeleton.js';
+
+const mirrorPart = (part) => ({ ...part, transform: mirrorTransform(part.transform) });
 
 /**
  * Returns the skeleton and the parts, in draw order, at `progress` in [0, 1]. Each of a figure's
@@ -15,8 +18,8 @@ export function buildScene(figure, progress) {
     ...[...figure.props, ...figure.guides].flatMap((createParts) =>
       createParts(skeleton, progress),
     ),
-  ];
-  return { skeleton, parts: parts.sort((a, b) => a.zIndex - b.zIndex) };
+  ].sort((a, b) => a.zIndex - b.zIndex);
+  return { skeleton, parts: figure.facesLeft ? parts.map(mirrorPart) : parts };
 }
 
 /** Returns the progress at which the movement is at its fullest. */

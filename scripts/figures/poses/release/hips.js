@@ -34,7 +34,7 @@ export const HIP_FIGURES = {
   'standing-hip-flexor': {
     view: 'side',
     pose: {
-      hip: [0, -83],
+      hip: [0, -82.4],
       pelvisTiltDeg: 7,
       lumbarBendDeg: -6,
       nearLeg: { floorX: -42, footDeg: -32 },
@@ -67,20 +67,17 @@ export const HIP_FIGURES = {
     view: 'front',
     pose: {
       ...FRONT_SEATED,
-      leftLeg: {
-        joint: [24, -66],
-        target: [-12, -53],
-        foot: 'pointed',
-        footDeg: -82,
+      leftLeg: { joint: [23, -67], target: [-14, -54], foot: 'crossed', footDeg: 0 },
+      leftArm: { target: [28, -77], bend: 0.5, handDeg: -14, isHandFlipped: true },
+      rightArm: {
+        target: [11, -65],
+        bend: 0.55,
+        handDeg: -30,
+        isHandFlipped: true,
         hasOutline: true,
       },
-      leftArm: { target: [26, -75], bend: 0.5, handDeg: -10, isHandFlipped: true },
-      rightArm: { target: [13, -66], bend: 0.5, handDeg: -30, isHandFlipped: true },
     },
-    keyframes: createHold({
-      leftLeg: { joint: [30, -52], footDeg: -90 },
-      leftArm: { target: [30, -62] },
-    }),
+    keyframes: createHold({ leftLeg: { joint: [27, -57] }, leftArm: { target: [31, -66] } }),
     props: FRONT_SEATED_PROPS,
     guides: [
       FRONT_GLOWS.leftSeatedHip,

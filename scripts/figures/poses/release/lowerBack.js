@@ -87,8 +87,8 @@ export const LOWER_BACK_FIGURES = {
       lumbarBendDeg: -12,
       thoracicBendDeg: -4,
       shoulderProtraction: -2,
-      nearArm: { ...placeHandOnFloor(69), joint: [46, -3.6] },
-      farArm: { ...placeHandOnFloor(73), joint: [50, -3.6] },
+      nearArm: { ...placeHandOnFloor(66), joint: [43, -3.6] },
+      farArm: { ...placeHandOnFloor(70), joint: [47, -3.6] },
     },
     keyframes: createHold({
       pelvisTiltDeg: 82,

@@ -16,10 +16,10 @@ export const NECK_FIGURES = {
   'neck-side-release': {
     view: 'front',
     eyes: 'closed',
-    closeUpHeight: 42,
+    closeUpHeight: 34,
     pose: {
       ...FRONT_SEATED,
-      leftArm: { target: [23, -49], bend: 0.3, hand: 'grip', handDeg: -8, isHandFlipped: true },
+      leftArm: { target: [24, -47], bend: 0.5, hand: 'grip', handDeg: -8, isHandFlipped: true },
       rightArm: {
         space: 'head',
         target: [8.6, -19.6],
@@ -41,16 +41,16 @@ export const NECK_FIGURES = {
   'neck-nod-release': {
     view: 'side',
     eyes: 'closed',
-    closeUpHeight: 50,
+    closeUpHeight: 40,
     pose: { ...SEATED, arms: HAND_ON_THIGH },
     keyframes: createHold({ neckDeg: 15, headDeg: 19 }),
     props: SEATED_PROPS,
-    guides: [SIDE_GLOWS.backOfNeck, createArrow({ from: [20, -124], to: [23, -104], bulge: 3 })],
+    guides: [SIDE_GLOWS.backOfNeck, createArrow({ from: [25, -123], to: [27, -104], bulge: 3 })],
   },
   'front-neck-release': {
     view: 'side',
     eyes: 'closed',
-    closeUpHeight: 50,
+    closeUpHeight: 40,
     pose: {
       ...SEATED,
       arms: { space: 'chest', hand: 'flat', isHandFlipped: true },

@@ -11,7 +11,7 @@ import {
 } from '../stances.js';
 import { createHold } from '../timing.js';
 
-const WALL_X = 33;
+const WALL_X = 39;
 
 export const SHOULDER_FIGURES = {
   'cross-body-release': {
@@ -20,7 +20,7 @@ export const SHOULDER_FIGURES = {
     pose: {
       ...FRONT_STANDING,
       leftArm: {
-        shoulderDeg: -52,
+        shoulderDeg: -62,
         elbowDeg: -10,
         upperScale: 0.8,
         lowerScale: 0.85,
@@ -28,8 +28,8 @@ export const SHOULDER_FIGURES = {
       },
       rightArm: {
         space: 'chest',
-        joint: [15, 19],
-        target: [6.5, 6],
+        joint: [21, 18],
+        target: [8, 5],
         hand: 'grip',
         handDeg: 200,
         hasOutline: true,
@@ -37,7 +37,7 @@ export const SHOULDER_FIGURES = {
     },
     keyframes: createHold({
       leftArm: { shoulderDeg: -85, elbowDeg: -2, upperScale: 1, lowerScale: 1 },
-      rightArm: { joint: [18, 15], target: [14, -8], handDeg: 190 },
+      rightArm: { joint: [22, 14], target: [14, -8], handDeg: 196 },
     }),
     props: [FRONT_SHADOW],
     guides: [FRONT_GLOWS.leftShoulder, createArrow({ from: [29, -139], to: [46, -139] })],
@@ -50,14 +50,15 @@ export const SHOULDER_FIGURES = {
       ...FRONT_STANDING,
       leftArm: {
         space: 'chest',
-        joint: [21, -38.5],
-        target: [4, -26],
-        handDeg: -30,
+        joint: [22, -38],
+        target: [5, -24],
+        handDeg: -35,
         hasOutline: true,
       },
       rightArm: {
         space: 'chest',
-        target: [-11, -45.5],
+        target: [-12, -45],
+        hasOutline: true,
         hand: 'flat',
         handDeg: -76,
         fingerCurlDeg: 55,
@@ -66,8 +67,8 @@ export const SHOULDER_FIGURES = {
     },
     keyframes: createHold({
       thoracicBendDeg: 3,
-      leftArm: { joint: [12, -42], target: [1, -22], handDeg: -12, shoulderLift: 1.5 },
-      rightArm: { target: [-3, -48], handDeg: -82 },
+      leftArm: { joint: [14, -41], target: [2, -20.5], handDeg: -16, shoulderLift: 1.5 },
+      rightArm: { target: [-5, -47.6], handDeg: -82 },
     }),
     props: [FRONT_SHADOW],
     guides: [
@@ -81,7 +82,7 @@ export const SHOULDER_FIGURES = {
     pose: {
       ...STANDING,
       thoracicBendDeg: 4,
-      arms: { space: 'pelvis', target: [-16.5, 0], hand: 'grip', bend: -0.6 },
+      arms: { space: 'pelvis', target: [-16.5, 0], hand: 'grip', bend: -0.6, hasOutline: true },
       farArm: { target: [-18, -1], bend: -0.9 },
     },
     keyframes: createHold({
@@ -98,21 +99,23 @@ export const SHOULDER_FIGURES = {
       createArrow({ from: [-22, -70], to: [-38, -73], bulge: 1.5 }),
     ],
   },
+  // The far arm works, because the near arm would hide her face.
   'wall-reach-release': {
     view: 'side',
+    facesLeft: true,
     pose: {
       ...STANDING,
-      nearLeg: { floorX: -3 },
-      nearArm: placeHandOnWall(WALL_X, 128),
-      farArm: HANGING_ARM,
+      nearLeg: { floorX: -2 },
+      nearArm: HANGING_ARM,
+      farArm: placeHandOnWall(WALL_X, 126),
     },
     keyframes: createHold({
       hip: [7, -84.8],
       pelvisTiltDeg: 8,
-      headDeg: -10,
-      nearArm: placeHandOnWall(WALL_X, 179),
+      headDeg: -8,
+      farArm: placeHandOnWall(WALL_X, 176),
     }),
     props: [STANDING_SHADOW, createSideWall({ x: WALL_X })],
-    guides: [SIDE_GLOWS.shoulder, createArrow({ from: [51, -134], to: [51, -160] })],
+    guides: [SIDE_GLOWS.farShoulder, createArrow({ from: [56, -134], to: [56, -160] })],
   },
 };

@@ -18,9 +18,22 @@ export const UPPER_BACK_FIGURES = {
     view: 'side',
     pose: {
       ...SEATED,
-      arms: { space: 'head', joint: [18, 12], target: [-3, 3], handDeg: 222, fingerCurlDeg: 20 },
-      nearArm: { hasOutline: true },
-      farArm: { joint: [21, 9] },
+      nearArm: {
+        space: 'head',
+        joint: [-21, 6],
+        target: [-12, -3],
+        handDeg: 128,
+        hand: 'grip',
+        hasOutline: true,
+      },
+      farArm: {
+        space: 'head',
+        joint: [18, 13],
+        target: [-2, -4],
+        handDeg: 230,
+        hand: 'grip',
+        hasOutline: true,
+      },
     },
     keyframes: createHold({
       pelvisTiltDeg: -5,

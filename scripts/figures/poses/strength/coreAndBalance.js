@@ -3,6 +3,7 @@ import { createMat, createShadow } from '../../scene/furniture.js';
 import { FRONT_GLOWS, SIDE_GLOWS } from '../../scene/glows.js';
 import {
   ALL_FOURS,
+  ARM_ON_MAT,
   BESIDE_CHAIR,
   BESIDE_CHAIR_PROPS,
   createSupportChair,
@@ -10,7 +11,6 @@ import {
   FRONT_STANDING,
   HAND_ON_SEAT,
   placeHandOnBackrest,
-  placeHandOnFloor,
   SEATED,
   SEATED_PROPS,
   STANDING,
@@ -46,7 +46,7 @@ export const CORE_AND_BALANCE_FIGURES = {
       ...SUPINE,
       nearLeg: TABLETOP_LEG,
       farLeg: { hipDeg: 175, kneeDeg: 80 },
-      arms: placeHandOnFloor(6),
+      arms: ARM_ON_MAT,
     },
     keyframes: createAlternation([{ nearLeg: HEEL_TAP_LEG }, { farLeg: HEEL_TAP_LEG }]),
     props: [SUPINE_MAT],

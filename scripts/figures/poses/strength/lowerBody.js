@@ -2,9 +2,9 @@ import { createDumbbell } from '../../scene/equipment.js';
 import { createShadow, createSideChair, createSideWall } from '../../scene/furniture.js';
 import { SIDE_GLOWS } from '../../scene/glows.js';
 import {
+  ARM_ON_MAT,
   HAND_ON_HIP,
   HANGING_ARM,
-  placeHandOnFloor,
   SEATED_HIP_Y,
   STANDING,
   STANDING_SHADOW,
@@ -146,14 +146,14 @@ export const LOWER_BODY_FIGURES = {
       nearLeg: { floorX: 36 },
       farLeg: { floorX: 42 },
       shoulderProtraction: -1,
-      arms: placeHandOnFloor(6),
+      arms: ARM_ON_MAT,
     },
     keyframes: createPausedRepetition({
       pelvisTiltDeg: -118,
       lumbarBendDeg: 3,
       thoracicBendDeg: 10,
-      neckDeg: 19,
-      headDeg: -3,
+      neckDeg: 24,
+      headDeg: -6,
       shoulderProtraction: -2,
     }),
     props: [SUPINE_MAT],

@@ -1,6 +1,12 @@
+import { Z_INDEX } from '../../artwork/shapes.js';
 import { createBand, createDumbbell } from '../../scene/equipment.js';
-import { createCounter, createShadow, createSideWall } from '../../scene/furniture.js';
-import { FRONT_GLOWS, SIDE_GLOWS } from '../../scene/glows.js';
+import {
+  COUNTER_HEIGHT,
+  createCounter,
+  createShadow,
+  createSideWall,
+} from '../../scene/furniture.js';
+import { FLANK_GLOWS, SHOULDER_GLOWS, SIDE_GLOWS } from '../../scene/glows.js';
 import {
   BAND_BETWEEN_HANDS,
   CHAIR_EDGE_PROPS,
@@ -8,6 +14,7 @@ import {
   FRONT_FEET_APART,
   FRONT_SHADOW,
   leanPlank,
+  PALM_DEPTH,
   placeHandOnBackrest,
   placeHandOnWall,
   PLANK,
@@ -19,7 +26,7 @@ import { createRepetition } from '../timing.js';
 
 const WALL_X = 80;
 const COUNTER_X = 88;
-const BACKREST_X = 72;
+const BACKREST_X = 76;
 
 export const UPPER_BODY_FIGURES = {
   'wall-push-up': {
@@ -33,7 +40,7 @@ export const UPPER_BODY_FIGURES = {
       nearArm: placeHandOnWall(WALL_X, 117),
       farArm: placeHandOnWall(WALL_X, 120.5),
     },
-    keyframes: createRepetition({ ...leanPlank(23), shoulderProtraction: 0, headDeg: -8 }),
+    keyframes: createRepetition({ ...leanPlank(22), shoulderProtraction: 0, headDeg: -8 }),
     props: [createShadow({ left: -20, right: 90 }), createSideWall({ x: WALL_X })],
     guides: [SIDE_GLOWS.chest],
   },
@@ -42,7 +49,14 @@ export const UPPER_BODY_FIGURES = {
     loopSeconds: 4,
     pose: {
       ...STANDING,
-      arms: { shoulderDeg: -32, elbowDeg: 136, upperScale: 0.7, hand: 'grip', handDeg: 90 },
+      arms: {
+        shoulderDeg: -26,
+        elbowDeg: 138,
+        upperScale: 0.85,
+        hasOutline: true,
+        hand: 'grip',
+        handDeg: 90,
+      },
     },
     keyframes: createRepetition({
       shoulderProtraction: 2.5,
@@ -50,11 +64,14 @@ export const UPPER_BODY_FIGURES = {
     }),
     props: [
       STANDING_SHADOW,
-      createBand([
-        { space: 'chest', point: [-10, 1] },
-        { space: 'chest', point: [2, 2] },
-        { space: 'nearHand' },
-      ]),
+      createBand(
+        [
+          { space: 'chest', point: [-9.4, 2] },
+          { space: 'chest', point: [4, 4] },
+          { space: 'nearHand' },
+        ],
+        Z_INDEX.body,
+      ),
     ],
     guides: [SIDE_GLOWS.chest],
   },
@@ -63,12 +80,17 @@ export const UPPER_BODY_FIGURES = {
     loopSeconds: 4,
     pose: {
       ...PLANK,
-      ...leanPlank(24),
+      ...leanPlank(25),
       shoulderProtraction: 2,
       headDeg: -4,
-      arms: { target: [COUNTER_X + 2, -92.8], hand: 'flat', handDeg: 90 },
+      arms: {
+        target: [COUNTER_X + 2, -COUNTER_HEIGHT - PALM_DEPTH],
+        bend: -0.75,
+        hand: 'flat',
+        handDeg: 90,
+      },
     },
-    keyframes: createRepetition({ ...leanPlank(35), shoulderProtraction: 0 }),
+    keyframes: createRepetition({ ...leanPlank(36), shoulderProtraction: 0 }),
     props: [createShadow({ left: -16, right: 140 }), createCounter({ x: COUNTER_X })],
     guides: [SIDE_GLOWS.chest],
   },
@@ -82,7 +104,7 @@ export const UPPER_BODY_FIGURES = {
     },
     keyframes: createRepetition({ arms: { shoulderDeg: 164, elbowDeg: 16, upperScale: 1 } }),
     props: [FRONT_SHADOW, createDumbbell('left'), createDumbbell('right')],
-    guides: [FRONT_GLOWS.leftShoulder, FRONT_GLOWS.rightShoulder],
+    guides: SHOULDER_GLOWS,
   },
   'seated-band-row': {
     view: 'side',
@@ -101,7 +123,7 @@ export const UPPER_BODY_FIGURES = {
     }),
     props: [
       ...CHAIR_EDGE_PROPS,
-      createBand([{ space: 'farHand' }, { space: 'farFoot', point: [9, 7] }], { side: 'far' }),
+      createBand([{ space: 'farHand' }, { space: 'farFoot', point: [9, 7] }], Z_INDEX.farEquipment),
       createBand([{ space: 'nearHand' }, { space: 'nearFoot', point: [7, 7] }]),
     ],
     guides: [SIDE_GLOWS.upperBack],
@@ -111,9 +133,9 @@ export const UPPER_BODY_FIGURES = {
     loopSeconds: 4,
     stillProgress: 0.12,
     pose: { ...FRONT_FEET_APART, arms: { shoulderDeg: 162, elbowDeg: 10, hand: 'grip' } },
-    keyframes: createRepetition({ arms: { shoulderDeg: 42, elbowDeg: 108 } }),
+    keyframes: createRepetition({ arms: { shoulderDeg: 38, elbowDeg: 106 } }),
     props: [FRONT_SHADOW, BAND_BETWEEN_HANDS],
-    guides: [FRONT_GLOWS.leftFlank, FRONT_GLOWS.rightFlank],
+    guides: FLANK_GLOWS,
   },
   'supported-row': {
     view: 'side',
@@ -128,7 +150,7 @@ export const UPPER_BODY_FIGURES = {
       nearArm: { shoulderDeg: 0, elbowDeg: 4, hand: 'grip', handDeg: 0 },
       farArm: placeHandOnBackrest(BACKREST_X),
     },
-    keyframes: createRepetition({ nearArm: { shoulderDeg: -92, elbowDeg: 102 } }),
+    keyframes: createRepetition({ nearArm: { shoulderDeg: -96, elbowDeg: 118, handDeg: 10 } }),
     props: [
       createShadow({ left: -36, right: 120 }),
       createSupportChair(BACKREST_X),
