@@ -10,9 +10,8 @@ import { LIGHT_COLORS } from 'theme/colors';
 const PANEL_COUNT = 2;
 
 /** The unequal corners give the backdrop its irregular outline. */
-function getBackdropStyle(size) {
+function getBackdropOutline(size) {
   return {
-    backgroundColor: LIGHT_COLORS.figureBackdrop,
     borderTopLeftRadius: size * 0.54,
     borderTopRightRadius: size * 0.45,
     borderBottomRightRadius: size * 0.42,
@@ -65,13 +64,21 @@ export function ExerciseFigure({
   const accessibilityProps = accessibilityLabel
     ? { accessible: true, role: 'img', 'aria-label': accessibilityLabel }
     : { 'aria-hidden': true };
-  const outline = hasBackdrop ? getBackdropStyle(size) : { borderRadius: size / 2 };
+  const outline = hasBackdrop ? getBackdropOutline(size) : { borderRadius: size / 2 };
   // Mirroring also swaps the two panels.
-  const panelIndex = hasGlow === isMirrored ? 0 : 1;
-  const transform = [{ translateX: -panelIndex * size }, { scaleX: isMirrored ? -1 : 1 }];
+  const translateX = hasGlow === isMirrored ? 0 : -size;
+  const transform = [{ translateX }, { scaleX: isMirrored ? -1 : 1 }];
 
   return (
-    <View {...accessibilityProps} style={[styles.viewport, { width: size, height: size }, outline]}>
+    <View
+      {...accessibilityProps}
+      style={[
+        styles.viewport,
+        { width: size, height: size },
+        outline,
+        hasBackdrop && styles.backdrop,
+      ]}
+    >
       <View testID="figure-panels" style={{ width: size * PANEL_COUNT, transform }}>
         <LoopingAnimation
           key={exerciseId}
@@ -81,10 +88,14 @@ export function ExerciseFigure({
           speed={speed}
         />
       </View>
+      <View style={[StyleSheet.absoluteFill, styles.rim, outline]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
+  backdrop: { backgroundColor: LIGHT_COLORS.figureBackdrop },
+  // Separates the cropped edge of a close-up from a dark page.
+  rim: { borderWidth: 3, borderColor: LIGHT_COLORS.figureBackdrop },
 });

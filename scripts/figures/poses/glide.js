@@ -53,6 +53,8 @@ function getShoulderRollPose(progress) {
   };
 }
 
+const LEG_PASSING_FLOOR = { nearLeg: { hipDeg: 16, kneeDeg: 33, ankleDeg: 18 } };
+
 export const GLIDE_FIGURES = {
   'shoulder-rolls': {
     view: 'front',
@@ -157,12 +159,12 @@ export const GLIDE_FIGURES = {
     view: 'side',
     loopSeconds: 3,
     peakProgress: 0.5,
-    pose: { ...BESIDE_CHAIR, nearLeg: { hipDeg: -15, kneeDeg: 14, ankleDeg: 4 } },
-    // The knee bends as the foot passes the floor.
+    pose: { ...BESIDE_CHAIR, nearLeg: { hipDeg: -15, kneeDeg: 16, ankleDeg: 12 } },
+
     keyframes: [
-      { progress: 0.25, changes: { nearLeg: { hipDeg: 14, kneeDeg: 30, ankleDeg: 14 } } },
+      { progress: 0.25, changes: LEG_PASSING_FLOOR },
       { progress: 0.5, changes: { nearLeg: { hipDeg: 29, kneeDeg: 6, ankleDeg: -4 } } },
-      { progress: 0.75, changes: { nearLeg: { hipDeg: 14, kneeDeg: 30, ankleDeg: 14 } } },
+      { progress: 0.75, changes: LEG_PASSING_FLOOR },
     ],
     props: BESIDE_CHAIR_PROPS,
     guides: [SIDE_GLOWS.hipFlexor],

@@ -4,13 +4,17 @@ import { getDistance, normalizeAngle } from '../geometry/vectors.js';
 import { getLimbSides } from '../rig/pose.js';
 import { ARM_LENGTHS, LEG_LENGTHS } from '../rig/skeleton.js';
 import { getWorldPoints } from '../scene/camera.js';
+import { SEAT_HEIGHT } from '../scene/furniture.js';
 import { buildScene } from '../scene/scene.js';
 import { FIGURES } from './index.js';
+import { SEATED_HIP_Y } from './stances.js';
 
 const STEP_COUNT = 24;
 const MAX_STRETCH_RATIO = 1.02;
 // Front-view toes are drawn below the floor line to suggest depth.
 const FLOOR_TOLERANCES = { side: 0.7, front: 1.5, back: 1.5 };
+const CONTACT_TOLERANCE = 0.7;
+const MAX_CUSHION_DEPTH = 4;
 const MAX_SLIDE = 0.5;
 const MAX_FLEXION_DEG = 155;
 const MACHINE_IDS = ['incline-walk', 'rowing'];
@@ -22,6 +26,8 @@ const SAMPLED_FIGURES = FIGURES.map((figure) => ({
   ),
 }));
 
+const getBodyParts = ({ parts, skeleton }) => parts.filter(({ name }) => name in skeleton.bones);
+const findPart = ({ parts }, name) => parts.find((part) => part.name === name);
 const getLowestY = (parts) => Math.max(...getWorldPoints(parts).map(([, y]) => y));
 
 test('every exercise has exactly one figure', () => {
@@ -87,9 +93,7 @@ test.each(SAMPLED_FIGURES.filter(({ view }) => view === 'side'))(
 test.each(SAMPLED_FIGURES.filter(({ id }) => !MACHINE_IDS.includes(id)))(
   '$id rests on the floor without sinking through it',
   ({ view, scenes }) => {
-    const floorOffsets = scenes.map(({ parts, skeleton }) =>
-      Math.abs(getLowestY(parts.filter(({ name }) => name in skeleton.bones))),
-    );
+    const floorOffsets = scenes.map((scene) => Math.abs(getLowestY(getBodyParts(scene))));
 
     expect(Math.max(...floorOffsets)).toBeLessThan(FLOOR_TOLERANCES[view]);
   },
@@ -115,5 +119,32 @@ test.each(SAMPLED_FIGURES.filter(({ kind }) => kind !== 'cardio'))(
     );
 
     expect(slides.filter((slide) => slide > MAX_SLIDE)).toEqual([]);
+  },
+);
+
+test.each(SAMPLED_FIGURES.filter(({ scenes }) => findPart(scenes[0], 'skirting')))(
+  '$id touches the wall without passing through it',
+  ({ scenes }) => {
+    const { position, scale } = findPart(scenes[0], 'wall').transform;
+
+    const depths = getWorldPoints(scenes.flatMap(getBodyParts)).map(
+      ([x]) => (x - position[0]) * scale[0],
+    );
+
+    expect(Math.abs(Math.max(...depths))).toBeLessThan(CONTACT_TOLERANCE);
+  },
+);
+
+test.each(SAMPLED_FIGURES.filter(({ pose }) => pose?.hip?.[1] === SEATED_HIP_Y))(
+  '$id starts with her weight on the seat',
+  ({ pose, scenes }) => {
+    const buttockPoints = getWorldPoints([findPart(scenes[0], 'pelvis')]).filter(
+      ([x]) => x <= pose.hip[0],
+    );
+
+    const depth = Math.max(...buttockPoints.map(([, y]) => y)) + SEAT_HEIGHT;
+
+    expect(depth).toBeGreaterThan(-CONTACT_TOLERANCE);
+    expect(depth).toBeLessThan(MAX_CUSHION_DEPTH);
   },
 );

@@ -1,6 +1,6 @@
 import { interpolateHermite } from '../geometry/vectors.js';
 
-// docs/figures.md describes every pose field. A field needs a default to be animated from rest.
+// docs/figures.md describes the pose fields. A field needs a default to be animated from rest.
 const TORSO_DEFAULTS = {
   pelvisTiltDeg: 0,
   lumbarBendDeg: 0,

@@ -83,9 +83,9 @@ export const UPPER_BACK_FIGURES = {
   'lying-overhead-reach': {
     view: 'side',
     eyes: 'closed',
-    stillProgress: 0.13,
+    stillProgress: 0.07,
     pose: { ...SUPINE, arms: { shoulderDeg: 176, elbowDeg: 3 } },
-    keyframes: createHold({ arms: { shoulderDeg: 258 } }),
+    keyframes: createHold({ arms: { shoulderDeg: 266 }, farArm: { shoulderDeg: 256 } }),
     props: [createMat({ left: -104, right: 76 })],
     guides: [SIDE_GLOWS.flank, createArrow({ from: [-66, -78], to: [-104, -48], bulge: -5 })],
   },

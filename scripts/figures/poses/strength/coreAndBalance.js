@@ -85,7 +85,7 @@ export const CORE_AND_BALANCE_FIGURES = {
     loopSeconds: 4,
     pose: {
       ...FRONT_STANDING,
-      leftLeg: { hipDeg: 0 },
+      leftLeg: { hipDeg: 1, lowerScale: 0.95 },
       leftArm: FRONT_HAND_ON_HIP,
       rightArm: { ...placeHandOnBackrest(44), bend: -0.4 },
     },
@@ -93,7 +93,7 @@ export const CORE_AND_BALANCE_FIGURES = {
       hip: [3, -85.2],
       pelvisTiltDeg: 3,
       lumbarBendDeg: -3,
-      leftLeg: { hipDeg: 28 },
+      leftLeg: { hipDeg: 28, lowerScale: 1 },
     }),
     props: [createShadow({ left: -34, right: 94 }), createSupportChair(44)],
     guides: [FRONT_GLOWS.leftHip],

@@ -133,7 +133,7 @@ export const LOWER_BODY_FIGURES = {
       lumbarBendDeg: -3,
       headDeg: -8,
     }),
-    props: [createShadow({ left: -42, right: 38 }), createSideWall({ x: -31.4, isReversed: true })],
+    props: [createShadow({ left: -42, right: 38 }), createSideWall({ x: -30.5, isReversed: true })],
     guides: [SIDE_GLOWS.backOfThigh],
   },
   'glute-bridge': {
