@@ -36,9 +36,13 @@ function calculateExcessKcal({ plan, eatenKcal }, previousExcesses) {
   return excessKcal > EXCESS_THRESHOLD_KCAL ? excessKcal : 0;
 }
 
-/** Returns the excesses of the last three `days`, given `initialExcessKcal` on each earlier day. */
-function replayDays(days, initialExcessKcal) {
-  let excesses = Array(REBALANCE_DAY_COUNT).fill({ kcal: initialExcessKcal });
+function createExcesses(kcal) {
+  return Array(REBALANCE_DAY_COUNT).fill({ kcal });
+}
+
+/** Returns the excesses of the last three `days`, given those of the three days before `days`. */
+function replayDays(days, initialExcesses) {
+  let excesses = initialExcesses;
   for (const day of days) {
     excesses = [...excesses.slice(1), { date: day.date, kcal: calculateExcessKcal(day, excesses) }];
   }
@@ -46,14 +50,14 @@ function replayDays(days, initialExcessKcal) {
 }
 
 /**
- * Returns the non-zero excesses of the three days before `date`.
+ * Returns the excesses of the three days before `date`. Parameters are as for `calculateDayTarget`.
  *
  * An excess is measured against an adjusted target, so it depends on earlier excesses. The
  * recurrence is monotonic: if a replay from no excess and a replay from a saturating excess agree,
- * no older day can change the result. The lookback doubles until they agree, which is at the
- * latest when it covers three consecutive days that cannot have had an excess.
+ * no older day can change the result. The lookback doubles until it reaches `checkpoint` or they
+ * agree, which is at the latest when it covers three consecutive days that cannot have had an excess.
  */
-function findRecentExcesses({ date, plans, getEatenKcal }) {
+export function findRecentExcesses({ date, plans, getEatenKcal, checkpoint }) {
   const earliestDate = addDays(plans[0].effectiveDate, -REBALANCE_DAY_COUNT);
   const readDay = (pastDate) => ({
     date: pastDate,
@@ -63,13 +67,16 @@ function findRecentExcesses({ date, plans, getEatenKcal }) {
 
   let days = [];
   for (let lookbackDayCount = REBALANCE_DAY_COUNT; ; lookbackDayCount *= 2) {
-    const olderDates = listDates(addDays(date, -lookbackDayCount), addDays(date, -days.length - 1));
-    days = [...olderDates.map(readDay), ...days];
-    const lowerBounds = replayDays(days, 0);
-    const upperBounds = replayDays(days, SATURATING_EXCESS_KCAL);
-    if (lowerBounds.every((excess, index) => excess.kcal === upperBounds[index].kcal)) {
-      return lowerBounds.filter((excess) => excess.kcal > 0);
-    }
+    const lookbackDate = addDays(date, -lookbackDayCount);
+    const hasReachedCheckpoint = checkpoint !== undefined && lookbackDate <= checkpoint.date;
+    const startDate = hasReachedCheckpoint ? checkpoint.date : lookbackDate;
+    days = [...listDates(startDate, addDays(date, -days.length - 1)).map(readDay), ...days];
+
+    const lowerBounds = replayDays(days, createExcesses(0));
+    const upperBounds = replayDays(days, createExcesses(SATURATING_EXCESS_KCAL));
+    if (lowerBounds.every(({ kcal }, index) => kcal === upperBounds[index].kcal))
+      return lowerBounds;
+    if (hasReachedCheckpoint) return replayDays(days, checkpoint.getExcesses());
   }
 }
 
@@ -92,14 +99,16 @@ function formatReason(excesses, { requestedKcal, appliedKcal }) {
 /**
  * Returns the target for `date`, or null while its plan has no `baseKcal`. `plans` is non-empty and
  * sorted by `effectiveDate`. `getEatenKcal(date)` returns a date's approved kcal, 0 without logs.
+ * The optional `checkpoint` bounds the lookback: its `getExcesses()` returns the result of
+ * `findRecentExcesses` for `checkpoint.date`, which is before `date`.
  * @returns {DayTarget | null}
  */
-export function calculateDayTarget({ date, plans, getEatenKcal }) {
+export function calculateDayTarget({ date, plans, getEatenKcal, checkpoint }) {
   const plan = findPlanForDate(plans, date);
   if (plan.baseKcal === null) return null;
 
   const excesses = isRebalanceEnabled(plan)
-    ? findRecentExcesses({ date, plans, getEatenKcal })
+    ? findRecentExcesses({ date, plans, getEatenKcal, checkpoint }).filter(({ kcal }) => kcal > 0)
     : [];
   const reduction = calculateReduction(plan, excesses);
   const kcalTarget = plan.baseKcal - reduction.appliedKcal;

@@ -7,3 +7,6 @@ export const AVOIDED_FOOD_OPTIONS = [
   { id: 'nuts', label: 'No nuts', excludes: ['nuts'] },
   { id: 'egg', label: 'No egg', excludes: ['egg'] },
 ];
+
+export const ALLERGY_ADVICE =
+  'If you have an allergy, always check labels. Products vary, and some meals use soya or sesame.';
