@@ -1,7 +1,7 @@
 /**
  * Dev state: `notificationPermission` is the answer to the system's prompt,
  * `scheduledNotifications` holds the notifications by group, and setting `tappedNotification`
- * simulates a tap.
+ * simulates a tap, which stays pending until there is a subscriber, as on a cold start.
  * @returns {import('services/notifications').NotificationService}
  */
 export function createFakeNotifications({ devState, clock }) {
@@ -36,9 +36,14 @@ export function createFakeNotifications({ devState, clock }) {
 
     cancelAll: () => devState.setValues({ scheduledNotifications: {} }),
 
-    subscribeToTaps: (listener) =>
-      devState.subscribe(
-        ({ tappedNotification }) => tappedNotification && listener(tappedNotification),
-      ),
+    subscribeToTaps(listener) {
+      function reportTap({ tappedNotification }) {
+        if (!tappedNotification) return;
+        devState.setValues({ tappedNotification: null });
+        listener(tappedNotification);
+      }
+      reportTap(devState.getValues());
+      return devState.subscribe(reportTap);
+    },
   };
 }
