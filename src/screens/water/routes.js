@@ -1,1 +1,5 @@
-export const WATER_ROUTES = [];
+import { WaterScreen } from './WaterScreen';
+
+export const WATER_ROUTES = [
+  { name: 'Water', getComponent: () => WaterScreen, presentation: 'sheet' },
+];

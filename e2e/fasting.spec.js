@@ -1,0 +1,71 @@
+import { expect, test } from './support/fixtures';
+
+async function tapInGroup(app, groupName, buttonName) {
+  await app.page
+    .getByRole('group', { name: groupName })
+    .getByRole('button', { name: buttonName })
+    .click();
+}
+
+async function startFastAt(app, time) {
+  await app.returnAt(time);
+  await app.tap('Start fast');
+}
+
+test('a fast from 20:00 with its end corrected to 08:00 lasts 12 h', async ({ app }) => {
+  await app.open({ scenario: 'subscribed', time: '2027-01-08T11:20' });
+  await app.tap(/^Fasting: .* until you fast/);
+  await app.capture('fasting-empty');
+  await startFastAt(app, '2027-01-08T20:00');
+  await app.returnAt('2027-01-09T09:00');
+  await app.tap('End fast');
+  await app.tap(/^Fasted for 13 h/);
+
+  await tapInGroup(app, 'Ended', 'An hour earlier');
+  await app.capture('fasting-edit');
+  await app.tap('Save');
+
+  await expect(app.getText('Fasted for 12 h', { exact: true })).toBeVisible();
+});
+
+test('a start in the future is refused with a message', async ({ app }) => {
+  await app.open({ scenario: 'one-week' });
+  await app.tap(/^Fasting:/);
+  await startFastAt(app, '2027-01-08T21:10');
+  await app.returnAt('2027-01-09T07:35');
+  await app.capture('fasting-running');
+  await app.tap(/^Fasting for 10 h/);
+
+  await tapInGroup(app, 'Started', 'Next day');
+
+  await expect(app.getText('That start is in the future.')).toBeVisible();
+  await expect(app.getButton('Save')).toBeDisabled();
+  await app.capture('fasting-edit-invalid');
+});
+
+test('a fast left open for days asks when it ended', async ({ app }) => {
+  await app.open({ scenario: 'subscribed' });
+  await app.tap(/^Fasting:/);
+  await startFastAt(app, '2027-01-08T20:00');
+
+  await app.returnAt('2027-01-11T09:00');
+  await expect(app.getText('When did your fast end?').first()).toBeVisible();
+  await app.capture('fasting-overdue');
+  await app.tap('Set the end time');
+  await app.tap('Save');
+
+  await expect(app.getText('Fasted for 14 h', { exact: true })).toBeVisible();
+});
+
+test('Undo restores a deleted fast', async ({ app }) => {
+  await app.open({ scenario: 'subscribed' });
+  await app.tap(/^Fasting:/);
+  await app.tap('Start fast');
+  await app.tap(/^Fasting for/);
+  await app.tap('Delete fast');
+  await expect(app.getButton('Start fast')).toBeVisible();
+
+  await app.tap('Undo');
+
+  await expect(app.getButton('End fast')).toBeVisible();
+});

@@ -1,0 +1,23 @@
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ app }) => {
+  await app.open({ scenario: 'subscribed', time: '2027-01-08T11:20' });
+  await app.tap('Quick log');
+});
+
+test('water takes one further tap, and can be undone', async ({ app }) => {
+  await app.capture('quick-log');
+
+  await app.tap('Glass, 250 ml');
+  await expect(app.getButton('Water: 250 ml of 2,000')).toBeVisible();
+  await app.tap('Undo');
+
+  await expect(app.getButton('Water: 0 ml of 2,000')).toBeVisible();
+  await app.capture('today-trackers');
+});
+
+test('Start fast starts a fast and shows it', async ({ app }) => {
+  await app.tap('Start fast');
+
+  await expect(app.getButton(/^Fasting for/)).toBeVisible();
+});
