@@ -1,1 +1,5 @@
-export const REVIEW_ROUTES = [];
+import { PhaseReviewScreen } from './PhaseReviewScreen';
+
+export const REVIEW_ROUTES = [
+  { name: 'PhaseReview', getComponent: () => PhaseReviewScreen, presentation: 'modal' },
+];

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { GradientCard } from 'components/GradientCard';
+import { Touchable } from 'components/Touchable';
+import { selectCurrentDate } from 'store/app/slice';
+import { selectLatestPlan, selectNextReview } from 'store/reviews/selectors';
+import { ReviewCardRow } from './ReviewCardRow';
+import { describeReviewStatus } from './reviewTexts';
+
+/** Shows the upcoming review, opens the due one, or marks the end of the programme. */
+export function ReviewStatusCard() {
+  const navigation = useNavigation();
+  const review = useSelector(selectNextReview);
+  const plan = useSelector(selectLatestPlan);
+  const currentDate = useSelector(selectCurrentDate);
+
+  const card = (
+    <GradientCard>
+      <ReviewCardRow
+        {...describeReviewStatus({ review, plan, currentDate })}
+        tone="onGradient"
+        hasChevron={review?.isDue}
+      />
+    </GradientCard>
+  );
+  if (!review?.isDue) return card;
+  return <Touchable onPress={() => navigation.navigate('PhaseReview')}>{card}</Touchable>;
+}

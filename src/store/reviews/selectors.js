@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { proposePlan } from 'domain/reviews/proposal';
+import { findNextReview } from 'domain/reviews/schedule';
+import { summarizePeriod } from 'domain/reviews/summary';
+import { selectCurrentDate } from 'store/app/slice';
+import { selectLatestWeightKg } from 'store/health/selectors';
+import { selectPlans, selectProfile } from 'store/programme/selectors';
+import { selectProgrammeStartDate, selectWeightTrend } from 'store/progress/selectors';
+import { selectRecordsInRange } from 'store/records/selectors';
+
+const selectDateArgument = (state, date) => date ?? selectCurrentDate(state);
+
+/**
+ * Returns the plan whose `reviewCount` decides which review is next. After travelling west it can
+ * be dated tomorrow, and the current plan would then offer a confirmed review again.
+ */
+export function selectLatestPlan(state) {
+  return selectPlans(state).at(-1);
+}
+
+/** Takes an optional `date`, which defaults to the current date. */
+export const selectNextReview = createSelector(
+  [selectProgrammeStartDate, selectLatestPlan, selectDateArgument],
+  (startDate, plan, date) => findNextReview({ startDate, plan, date }),
+);
+
+/** Takes `{ prefersMaintenance, date? }`. The latest weight requires `selectIsHistoryLoaded`. */
+export const selectProposedPlan = createSelector(
+  [
+    selectProfile,
+    selectLatestPlan,
+    (state) => selectLatestWeightKg(state),
+    (state, { date }) => selectDateArgument(state, date),
+    (_state, { prefersMaintenance }) => prefersMaintenance,
+  ],
+  (profile, plan, latestWeightKg, date, prefersMaintenance) =>
+    proposePlan({ profile, plan, latestWeightKg, date, prefersMaintenance }),
+);
+
+const selectReviewPeriod = createSelector(
+  [selectNextReview, selectProgrammeStartDate, selectLatestPlan, selectCurrentDate],
+  (review, startDate, plan, endDate) => ({
+    startDate: review?.isFinal ? startDate : plan.phaseStartDate,
+    endDate,
+  }),
+);
+
+/** Returns the totals of the current phase, or of the whole programme for the final review. */
+export const selectReviewSummary = createSelector(
+  [
+    (state) => {
+      const { startDate, endDate } = selectReviewPeriod(state);
+      return selectRecordsInRange(state, 'sessionLogs', startDate, endDate);
+    },
+    (state) => selectWeightTrend(state, selectReviewPeriod(state)),
+  ],
+  summarizePeriod,
+);
