@@ -1,0 +1,35 @@
+import { findSafeguardChange } from 'domain/weightSafeguard';
+import { selectIsUnlocked } from 'store/access';
+import { selectIsAppReady } from 'store/app/slice';
+import { selectIsHistoryLoaded } from 'store/persistence/slice';
+import { selectPlans, selectProfile } from 'store/programme/selectors';
+import { updateProgramme } from 'store/programme/thunks';
+import { selectDailySample, selectLatestWeightSample } from './selectors';
+import { safeguardRevisionChanged, selectSafeguardRevision } from './slice';
+
+/** History must be in memory, because a weight in an unloaded partition would look deleted. */
+export function selectCanReconcileSafeguard(state) {
+  return selectIsAppReady(state) && selectIsHistoryLoaded(state) && selectIsUnlocked(state);
+}
+
+/** Applies the low-BMI safeguard for the latest weight, or reverts it after a correction. */
+export const reconcileSafeguard = () => (dispatch, getState) => {
+  const state = getState();
+  if (!selectCanReconcileSafeguard(state)) return;
+
+  const revision = selectSafeguardRevision(state);
+  const change = findSafeguardChange({
+    profile: selectProfile(state),
+    plan: selectPlans(state).at(-1),
+    latestSample: selectLatestWeightSample(state),
+    revision,
+    revisionDateWeightKg:
+      revision && selectDailySample(state, { date: revision.date, type: 'weight' })?.value,
+  });
+  if (!change) return;
+
+  // A revised plan is never in storage without the revision that holds its previous weight.
+  if (change.revision) dispatch(safeguardRevisionChanged(change.revision));
+  dispatch(updateProgramme({ planChanges: { weightKg: change.weightKg } }));
+  if (!change.revision) dispatch(safeguardRevisionChanged(null));
+};
