@@ -1,0 +1,72 @@
+import { expect, test } from './support/fixtures';
+
+const HEALTH_VALUES_BY_DATE = {
+  '2027-01-07': { steps: 7639, weight: 66.2 },
+  '2027-01-08': { steps: 2140 },
+};
+
+async function openHealthData(app, devValues) {
+  await app.open({ scenario: 'subscribed', devValues });
+  await app.tap(/^Steps:/);
+  await app.tap(/^Health data/);
+}
+
+test('connecting imports steps, and the pedometer adds to them', async ({ app }) => {
+  await openHealthData(app, { healthValuesByDate: HEALTH_VALUES_BY_DATE });
+  await app.capture('health-explanation');
+  expect(await app.getDevValues()).not.toHaveProperty('wasHealthPermissionRequested');
+
+  await app.tap('Continue');
+  await expect(app.getText('You’re connected')).toBeVisible();
+  await app.capture('health-connected');
+  await app.tap('Back');
+  await app.capture('health-steps');
+  await app.tap('Turn on live steps');
+  await expect(app.getText('Live steps are on')).toBeVisible();
+  await app.setDevValues({ walkedStepCount: 60 });
+  await app.tap('Close');
+
+  await expect(app.getButton('Steps: 2,200 steps')).toBeVisible();
+});
+
+test('manual steps are validated, saved, deleted and restored', async ({ app }) => {
+  await app.open({ scenario: 'subscribed' });
+  await app.tap('Steps: Add steps');
+  await app.tap('Enter steps yourself');
+  await app.fillField('Total for the day in steps', '250000');
+  await app.tap('Save');
+  await expect(app.getText('Enter a number from 0 steps to 100,000 steps.')).toBeVisible();
+  await app.capture('health-steps-entry-error');
+
+  await app.fillField('Total for the day in steps', ' 8,250');
+  await app.tap('Close');
+  await app.tap('Keep editing');
+  await app.tap('Save');
+  await app.tap('Steps: 8,250 steps');
+  await app.tap('Edit steps');
+  await app.capture('health-steps-edit');
+  await app.tap('Delete entry');
+  await expect(app.getButton('Steps: Add steps')).toBeVisible();
+  await app.tap('Undo');
+
+  await expect(app.getButton('Steps: 8,250 steps')).toBeVisible();
+});
+
+test('Health data follows the store’s condition on each return to the app', async ({ app }) => {
+  await openHealthData(app);
+  await app.tap('Continue');
+
+  for (const [healthMode, title] of [
+    ['denied', 'We can’t see your steps or weight'],
+    ['partial', 'Steps only, for now'],
+    ['empty', 'Nothing from Health Connect yet'],
+    ['updateRequired', 'Get the latest Health Connect'],
+    ['unavailable', 'Health Connect isn’t on this phone'],
+  ]) {
+    await app.setForeground(false);
+    await app.setDevValues({ healthMode });
+    await app.setForeground(true);
+    await expect(app.getText(title)).toBeVisible();
+    await app.capture(`health-${healthMode}`);
+  }
+});
