@@ -10,9 +10,10 @@ const INITIAL_CARDIO_MINUTES = 15;
 const REDUCED_INITIAL_CARDIO_MINUTES = 10;
 const CARDIO_MINUTES_PER_REVIEW = 5;
 
-/** Returns the window length after `reviewCount` reviews, never below `targetWindowHours`. */
-function calculateWindowHours({ targetWindowHours, reviewCount }) {
-  return Math.max(targetWindowHours, INITIAL_WINDOW_HOURS - reviewCount);
+/** Returns the window length after `narrowingCount` one-hour steps, never below her choice. */
+function calculateWindowHours(profile, narrowingCount) {
+  if (hasHealthCondition(profile)) return INITIAL_WINDOW_HOURS;
+  return Math.max(profile.targetWindowHours, INITIAL_WINDOW_HOURS - narrowingCount);
 }
 
 /** Returns each window length on the way to `targetWindowHours`, with its earliest week. */
@@ -20,7 +21,7 @@ export function listWindowStages(targetWindowHours) {
   const length = INITIAL_WINDOW_HOURS - targetWindowHours + 1;
   return Array.from({ length }, (_, reviewCount) => ({
     week: Math.max(1, reviewCount * WEEKS_PER_PHASE),
-    windowHours: calculateWindowHours({ targetWindowHours, reviewCount }),
+    windowHours: INITIAL_WINDOW_HOURS - reviewCount,
   }));
 }
 
@@ -46,16 +47,18 @@ export function createPlan(
     effectiveDate,
     phaseStartDate = effectiveDate,
     reviewCount = 0,
+    skippedNarrowingCount = 0,
     confirmedAt = null,
     isMaintenance = false,
     weightKg = null,
   },
 ) {
-  const { ageBand, heightCm, targetWindowHours, windowStart } = profile;
+  const { ageBand, heightCm, windowStart } = profile;
   const phase = Math.min(reviewCount + 1, PHASE_COUNT);
   const measurements = weightKg && heightCm ? { weightKg, heightCm, ageBand } : null;
   const safeguard = findSafeguard(profile, measurements);
   const isDeficitEnabled = !isMaintenance && safeguard === null;
+  const windowHours = calculateWindowHours(profile, reviewCount - skippedNarrowingCount);
 
   return {
     id: effectiveDate,
@@ -69,9 +72,8 @@ export function createPlan(
     baseKcal: measurements && calculateBaseKcal({ ...measurements, phase, isDeficitEnabled }),
     safeguard,
     windowStart,
-    windowHours: hasHealthCondition(profile)
-      ? INITIAL_WINDOW_HOURS
-      : calculateWindowHours({ targetWindowHours, reviewCount }),
+    windowHours,
+    skippedNarrowingCount: reviewCount - (INITIAL_WINDOW_HOURS - windowHours),
     holdSec: INITIAL_HOLD_SEC + reviewCount * HOLD_SEC_PER_REVIEW,
     cardioMinutes: calculateCardioMinutes(profile, reviewCount),
   };

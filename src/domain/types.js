@@ -36,6 +36,8 @@
  * @property {'healthCondition' | 'lowBmi' | null} safeguard Why deficit and rebalance are off.
  * @property {string} windowStart
  * @property {number} windowHours
+ * @property {number} skippedNarrowingCount Reviews whose narrowing does not apply. A shorter goal
+ *   never makes up for them, so only a review narrows the window, and by one hour.
  * @property {number} holdSec
  * @property {number} cardioMinutes Cardio length in the first week of the phase.
  */

@@ -88,6 +88,8 @@ export function parseQuantity(texts, unit) {
     return { size, count: index > 0 && text === '' ? 0 : parseDecimal(text) };
   });
   if (amounts.some(({ count }) => count === null)) return null;
+  // '5.4' feet is ambiguous: it often means 5 ft 4 in.
+  if (parts.length > 1 && !Number.isInteger(amounts[0].count)) return null;
 
   const total = sumBy(amounts, ({ count, size }) => count * size);
   const metricValue = roundToDigits(total * metricFactor, STORED_FRACTION_DIGITS);
@@ -126,7 +128,8 @@ export function describeAcceptedRange(unit) {
   const [minText, maxText] = [Math.ceil(min / metricFactor), Math.floor(max / metricFactor)].map(
     (total) => formatParts(splitIntoParts(total, parts), unit),
   );
-  return `Enter a number from ${minText} to ${maxText}.`;
+  const subject = parts.length > 1 ? `whole ${parts[0].name}, then ${parts[1].name},` : 'a number';
+  return `Enter ${subject} from ${minText} to ${maxText}.`;
 }
 
 /** Formats `weightKg` in `unit` ('kg', 'lb' or 'st'): '66.5 kg', '146.6 lb', '10 st 6.6 lb'. */
