@@ -11,7 +11,7 @@ export const DEVICE_SWITCHES = {
   cameraPermission: { label: 'Camera', values: ['granted', 'denied'] },
   healthMode: {
     label: 'Health store',
-    values: ['granted', 'denied', 'partial', 'empty', 'unavailable'],
+    values: ['granted', 'denied', 'partial', 'empty', 'unavailable', 'updateRequired'],
   },
   pedometerPermission: { label: 'Pedometer', values: ['granted', 'denied'] },
 };

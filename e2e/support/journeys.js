@@ -51,3 +51,17 @@ export async function revokeToken(app) {
   await app.setForeground(true);
   await app.page.getByRole('heading', { name: 'Sign in to carry on' }).waitFor();
 }
+
+/** Creates an empty account on the server, and returns its email. */
+export async function registerAccount(app) {
+  const email = createEmail();
+  await app.page.request.post(`${API_URL}/auth/register`, { data: { email, password: PASSWORD } });
+  return email;
+}
+
+/** Logs 500 ml from Today. */
+export async function logBottle(app) {
+  await app.tap(/^Water:/);
+  await app.tap(/bottle/i);
+  await app.tap('Close');
+}

@@ -24,8 +24,11 @@ function useDragToClose(onClose) {
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(0, dy)),
-      onPanResponderRelease: (_, { dy, vy }) =>
-        dy > CLOSE_DRAG_DISTANCE || vy > CLOSE_DRAG_VELOCITY ? onClose() : resetPosition(),
+      onPanResponderRelease: (_, { dy, vy }) => {
+        if (dy > CLOSE_DRAG_DISTANCE || vy > CLOSE_DRAG_VELOCITY) onClose();
+        // A sheet with unsaved input can refuse to close.
+        resetPosition();
+      },
       onPanResponderTerminate: resetPosition,
     });
   }, [onClose, translateY]);

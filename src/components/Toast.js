@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
@@ -9,6 +10,8 @@ import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 8000;
+// The second tap of a double tap must not reach an action that appears under the finger.
+const ACTION_DELAY_MS = 500;
 // Clears the tab bar's raised button and a pinned footer.
 const BOTTOM_OFFSET = 96;
 
@@ -28,6 +31,12 @@ export function showErrorToast(error) {
 
 function Toast({ message, actionLabel, onAction }) {
   const styles = useStyles();
+  const [isActionEnabled, setIsActionEnabled] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsActionEnabled(true), ACTION_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function handleAction() {
     ToastMessage.hide();
@@ -40,7 +49,7 @@ function Toast({ message, actionLabel, onAction }) {
         {message}
       </Text>
       {actionLabel && (
-        <Touchable onPress={handleAction} style={styles.action}>
+        <Touchable disabled={!isActionEnabled} onPress={handleAction} style={styles.action}>
           <Text variant="bodyStrong" color="background">
             {actionLabel}
           </Text>
@@ -50,7 +59,9 @@ function Toast({ message, actionLabel, onAction }) {
   );
 }
 
-const TOAST_TYPES = { message: ({ isVisible, props }) => isVisible && <Toast {...props} /> };
+const TOAST_TYPES = {
+  message: ({ isVisible, props }) => isVisible && <Toast key={props.message} {...props} />,
+};
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
@@ -78,5 +89,5 @@ const useStyles = createStyles((colors) => ({
     boxShadow: SHADOW.raised,
   },
   message: { flex: 1, paddingVertical: SPACING.md },
-  action: { justifyContent: 'center' },
+  action: { justifyContent: 'center', opacity: 1 },
 }));

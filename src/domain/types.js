@@ -80,6 +80,7 @@
  * @property {string | null} time Local time of the meal; null when logged for an earlier day.
  * @property {'first' | 'dinner' | 'snack'} [slot] Source `plan` only.
  * @property {number} [mealId] Source `plan` only.
+ * @property {Profile['avoidedFoods']} [avoidedFoods] Source `plan` only: the substitutions as eaten.
  * @property {string} [photoId] Source `photo` only.
  */
 
@@ -99,7 +100,13 @@
 
 /**
  * Collection `fastLogs`. `date` is the date on which the fast started.
- * @typedef {{ id: string, date: string, startedAt: number, endedAt: number | null }} FastLog
+ * @typedef {object} FastLog
+ * @property {string} id UUID.
+ * @property {string} date
+ * @property {number} startedAt
+ * @property {number | null} endedAt
+ * @property {string} [startMealLogId] The MealLog that started the fast, until that time is edited.
+ * @property {string} [endMealLogId] The MealLog that ended the fast, until that time is edited.
  */
 
 /**
@@ -123,11 +130,12 @@
  */
 
 /**
- * Collection `reminders`.
+ * Collection `reminders`. Only her own choices are stored; defaults are derived.
  * @typedef {object} Reminder
- * @property {string} id
+ * @property {string} id Equal to `kind`.
  * @property {'session' | 'meal' | 'water' | 'fast' | 'trial'} kind
- * @property {string | null} time Null while the reminder follows the plan.
+ * @property {string | null} time Null for `meal` and `fast`, which follow the plan.
+ * @property {number} [leadMinutes] `meal` and `fast` only: minutes before the plan's time.
  * @property {boolean} enabled
  */
 

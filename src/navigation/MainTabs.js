@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 import { AccountScreen } from 'screens/account/AccountScreen';
 import { FoodScreen } from 'screens/food/FoodScreen';
+import { SafeguardDialog } from 'screens/health/SafeguardDialog';
 import { LockedScreen } from 'screens/paywall/LockedScreen';
 import { ProgressScreen } from 'screens/progress/ProgressScreen';
 import { FreeSessionScreen } from 'screens/today/FreeSessionScreen';
@@ -24,17 +25,20 @@ export function MainTabs({ navigation }) {
   useNotificationTaps(navigation);
 
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} onQuickLog={openQuickLog} />}
-    >
-      <Tabs.Screen name="Today" getComponent={() => getTodayComponent(accessLevel)} />
-      <Tabs.Screen name="Food" getComponent={() => (isUnlocked ? FoodScreen : LockedScreen)} />
-      <Tabs.Screen
-        name="Progress"
-        getComponent={() => (isUnlocked ? ProgressScreen : LockedScreen)}
-      />
-      <Tabs.Screen name="Account" getComponent={() => AccountScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} onQuickLog={openQuickLog} />}
+      >
+        <Tabs.Screen name="Today" getComponent={() => getTodayComponent(accessLevel)} />
+        <Tabs.Screen name="Food" getComponent={() => (isUnlocked ? FoodScreen : LockedScreen)} />
+        <Tabs.Screen
+          name="Progress"
+          getComponent={() => (isUnlocked ? ProgressScreen : LockedScreen)}
+        />
+        <Tabs.Screen name="Account" getComponent={() => AccountScreen} />
+      </Tabs.Navigator>
+      {isUnlocked && <SafeguardDialog />}
+    </>
   );
 }

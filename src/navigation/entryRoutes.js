@@ -1,5 +1,4 @@
-import { selectIsSignedIn } from 'store/account/slice';
-import { selectCheckoutProductId } from 'store/billing/slice';
+import { selectIsSignedIn, selectNextRoute } from 'store/account/slice';
 import { selectHasOnboardingAnswers } from 'store/onboarding/slice';
 
 const TABS = { name: 'Tabs' };
@@ -10,11 +9,14 @@ function getLockedRoutes(state, previousLevel) {
   if (previousLevel === 'freeSession')
     return [TABS, { ...PAYWALL, params: { isAfterFreeSession: true } }];
 
-  const productId = selectCheckoutProductId(state);
-  const isCheckoutInterrupted = previousLevel === 'restoring' && productId !== null;
-  return isCheckoutInterrupted
-    ? [TABS, PAYWALL, { name: 'ConfirmPurchase', params: { productId } }]
-    : [TABS, PAYWALL];
+  const nextRoute = previousLevel === 'restoring' ? selectNextRoute(state) : null;
+  return nextRoute ? [TABS, PAYWALL, nextRoute] : [TABS, PAYWALL];
+}
+
+function getUnlockedRoutes(state, previousLevel) {
+  const nextRoute = previousLevel === null ? null : selectNextRoute(state);
+  // An active subscriber is never asked to pay again.
+  return nextRoute && nextRoute.name !== 'ConfirmPurchase' ? [TABS, nextRoute] : [TABS];
 }
 
 /** Returns the stack to show on entering access `level`. `previousLevel` is null at launch. */
@@ -33,6 +35,6 @@ export function getEntryRoutes(state, { level, previousLevel }) {
     case 'locked':
       return getLockedRoutes(state, previousLevel);
     default:
-      return [TABS];
+      return getUnlockedRoutes(state, previousLevel);
   }
 }

@@ -26,7 +26,7 @@ const DELETIONS = {
   expiredSignIn: {
     title: 'You’re signed out',
     message:
-      'To delete your account and everything on our servers, sign in and come back here. Clearing this phone leaves your account as it is, and discards anything not yet synced.',
+      'To delete your account and everything on our servers, sign in first. Clearing this phone leaves your account as it is, and discards anything not yet synced.',
     confirmLabel: 'Clear this phone only',
     doneMessage: 'This phone is cleared. Your account still exists.',
     createAction: clearLocalData,
@@ -67,7 +67,9 @@ export function DeleteAccountScreen({ navigation }) {
           {deletionType === 'expiredSignIn' && (
             <Button
               label="Sign in to delete everything"
-              onPress={() => navigation.navigate('SignIn')}
+              onPress={() =>
+                navigation.navigate('SignIn', { nextRoute: { name: 'DeleteAccount' } })
+              }
             />
           )}
           <Button

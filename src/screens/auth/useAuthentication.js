@@ -9,6 +9,8 @@ import { selectUser } from 'store/account/slice';
 import { completeSignIn, countUnsyncedChanges, selectHasOtherOwner } from 'store/account/thunks';
 import { formatCount } from 'utils/format';
 
+const FIRST_AUTH_ROUTE_NAMES = ['SignIn', 'SignUp'];
+
 /**
  * Signs in with the `Session` that `requestSession(formValues)` resolves with. Returns the
  * `submission`, and a `warningDialog` to render, which appears when signing in would discard
@@ -18,24 +20,23 @@ export function useAuthentication(requestSession, { isNewAccount = false } = {})
   const store = useStore();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { productId = null } = useRoute().params ?? {};
+  const { nextRoute = null } = useRoute().params ?? {};
   const [conflict, setConflict] = useState(null);
 
   async function signIn(session) {
     const stateBefore = store.getState();
-    await dispatch(completeSignIn(session, { isNewAccount, checkoutProductId: productId }));
+    await dispatch(completeSignIn(session, { isNewAccount, nextRoute }));
 
     // A wipe or a new access level replaces the whole stack, this screen included.
     const isStackReplaced =
       selectHasOtherOwner(stateBefore, session.user) ||
       selectAccessLevel(stateBefore) !== selectAccessLevel(store.getState());
     if (isStackReplaced) return;
-    if (productId === null) {
-      navigation.popToTop();
-    } else {
-      navigation.popTo('Paywall', undefined, { merge: true });
-      navigation.navigate('ConfirmPurchase', { productId });
-    }
+
+    const { routes } = navigation.getState();
+    const firstAuthIndex = routes.findIndex(({ name }) => FIRST_AUTH_ROUTE_NAMES.includes(name));
+    navigation.pop(routes.length - firstAuthIndex);
+    if (nextRoute) navigation.navigate(nextRoute.name, nextRoute.params);
   }
 
   const submission = useAsyncAction(async (formValues) => {

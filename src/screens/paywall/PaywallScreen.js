@@ -35,6 +35,12 @@ function SubscribePaywall({ isAfterFreeSession }) {
   // Where height is short, the prices come first.
   const areBenefitsLast = isNarrow || isLargeText;
 
+  function startCheckout() {
+    const nextRoute = { name: 'ConfirmPurchase', params: { productId } };
+    if (isSignedIn) navigation.navigate(nextRoute.name, nextRoute.params);
+    else navigation.navigate('SignUp', { nextRoute });
+  }
+
   return (
     <Screen
       footer={
@@ -42,9 +48,7 @@ function SubscribePaywall({ isAfterFreeSession }) {
           <Button
             label={product?.trialEndsAt ? 'Subscribe, first month free' : 'Subscribe'}
             disabled={!product}
-            onPress={() =>
-              navigation.navigate(isSignedIn ? 'ConfirmPurchase' : 'SignUp', { productId })
-            }
+            onPress={startCheckout}
           />
           <View>
             <Text variant="secondary" color="textSecondary" isCentered>

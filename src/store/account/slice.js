@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { entitlementReceived } from 'store/billing/slice';
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -7,12 +8,15 @@ export const accountSlice = createSlice({
     user: null,
     isSignedIn: false,
     tokenIssuedAt: null,
+    /** The screen that the last sign-in was for, `{ name, params? }`. */
+    nextRoute: null,
   },
   reducers: {
-    signedIn: (_state, { payload: { user, tokenIssuedAt } }) => ({
+    signedIn: (_state, { payload: { user, tokenIssuedAt, nextRoute } }) => ({
       user,
       isSignedIn: true,
       tokenIssuedAt,
+      nextRoute,
     }),
     tokenRefreshed(state, { payload: tokenIssuedAt }) {
       state.tokenIssuedAt = tokenIssuedAt;
@@ -21,7 +25,14 @@ export const accountSlice = createSlice({
       state.isSignedIn = false;
     },
   },
+  extraReducers(builder) {
+    // A later change of access level comes from the store, not from that sign-in.
+    builder.addCase(entitlementReceived, (state) => {
+      state.nextRoute = null;
+    });
+  },
   selectors: {
+    selectNextRoute: (state) => state.nextRoute,
     selectUser: (state) => state.user,
     selectIsSignedIn: (state) => state.isSignedIn,
     /** True after a 401: the phone holds an account's records, and no valid token. */
@@ -31,5 +42,10 @@ export const accountSlice = createSlice({
 });
 
 export const { signedIn, tokenRefreshed, tokenRefused } = accountSlice.actions;
-export const { selectUser, selectIsSignedIn, selectIsSignInExpired, selectTokenIssuedAt } =
-  accountSlice.selectors;
+export const {
+  selectNextRoute,
+  selectUser,
+  selectIsSignedIn,
+  selectIsSignInExpired,
+  selectTokenIssuedAt,
+} = accountSlice.selectors;

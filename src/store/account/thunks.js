@@ -2,6 +2,7 @@ import { clearLocalData } from 'store/app/thunks';
 import { refreshEntitlement } from 'store/billing/thunks';
 import { loadAllPartitions } from 'store/persistence/loading';
 import { selectPendingEntries } from 'store/records/selectors';
+import { selectScheduledNotifications, signOutCompleted } from 'store/reminders/slice';
 import { syncRecords } from 'store/sync/thunks';
 import { MS_PER_DAY } from 'utils/dates';
 import {
@@ -29,16 +30,14 @@ export const countUnsyncedChanges = () => async (dispatch, getState) => {
 
 /** Signs in with an API `Session`. Another account's records are cleared before its token is set. */
 export const completeSignIn =
-  ({ token, user }, { isNewAccount = false, checkoutProductId = null } = {}) =>
+  ({ token, user }, { isNewAccount = false, nextRoute = null } = {}) =>
   async (dispatch, getState, { tokenStore, clock }) => {
     if (selectHasOtherOwner(getState(), user)) await dispatch(clearLocalData());
     const isNewOwner = selectUser(getState()) === null;
 
     await tokenStore.setToken(token);
     await dispatch(refreshEntitlement());
-    dispatch(
-      signedIn({ user, tokenIssuedAt: clock.now(), isNewAccount, isNewOwner, checkoutProductId }),
-    );
+    dispatch(signedIn({ user, tokenIssuedAt: clock.now(), isNewAccount, isNewOwner, nextRoute }));
   };
 
 /** Renews a token that is older than a day, so that an active user stays signed in. */
@@ -60,10 +59,12 @@ export const refreshToken =
 /** Revokes the token and clears the phone. Check `countUnsyncedChanges` first. */
 export const signOut =
   () =>
-  async (dispatch, _getState, { api }) => {
+  async (dispatch, getState, { api }) => {
     // Signing out works offline: a token that cannot be revoked is still erased, and expires.
     await Promise.allSettled([api.logout()]);
+    const scheduledNotifications = selectScheduledNotifications(getState());
     await dispatch(clearLocalData());
+    dispatch(signOutCompleted(scheduledNotifications));
   };
 
 /** Erases the account on the server, then clears the phone. A rejection changes nothing. */
