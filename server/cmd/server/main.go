@@ -11,6 +11,7 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"midstride/server/internal/app"
 	"midstride/server/internal/config"
@@ -21,6 +22,7 @@ import (
 func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	slog.SetDefault(logger)
+	redis.SetLogger(redisLogger{logger})
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -55,4 +57,13 @@ func runServer(ctx context.Context, environment map[string]string, logger *slog.
 	}
 	logger.Info("listening", "port", settings.Port)
 	return app.Serve(ctx, listener, instance.Handler)
+}
+
+// redisLogger sends go-redis's own messages to slog.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, arguments...))
 }

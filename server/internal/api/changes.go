@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"strings"
 	"unicode/utf8"
 
 	"github.com/go-playground/validator/v10"
@@ -15,9 +16,8 @@ import (
 const (
 	maxRecordDataBytes = 16 << 10
 	// maxSafeInteger is JavaScript's Number.MAX_SAFE_INTEGER.
-	maxSafeInteger = 1<<53 - 1
-	// ASCII sorts alike as UTF-8 on the server and as UTF-16 in JavaScript.
-	identifierRule = "required,max=128,printascii"
+	maxSafeInteger      = 1<<53 - 1
+	maxIdentifierLength = 128
 )
 
 var (
@@ -48,10 +48,10 @@ func validateChange(change Change) error {
 	switch {
 	case !change.Collection.Valid():
 		return errors.New("collection is unknown")
-	case validate.Var(change.ID, identifierRule) != nil:
-		return errors.New("id must be 1 to 128 printable ASCII characters")
-	case validate.Var(change.DeviceID, identifierRule) != nil:
-		return errors.New("deviceId must be 1 to 128 printable ASCII characters")
+	case !isIdentifier(change.ID):
+		return fmt.Errorf("id must be 1 to %d printable ASCII characters", maxIdentifierLength)
+	case !isIdentifier(change.DeviceID):
+		return fmt.Errorf("deviceId must be 1 to %d printable ASCII characters", maxIdentifierLength)
 	case change.UpdatedAt < 0 || change.UpdatedAt > maxSafeInteger:
 		return errors.New("updatedAt must be an integer from 0 to 2^53 - 1")
 	case validate.Var(change.Date, "omitempty,datetime=2006-01-02") != nil:
@@ -67,6 +67,12 @@ func validateChange(change Change) error {
 	default:
 		return nil
 	}
+}
+
+// isIdentifier requires ASCII, which sorts alike as UTF-8 here and as UTF-16 in JavaScript.
+func isIdentifier(text string) bool {
+	isUnprintable := func(character rune) bool { return character < ' ' || character > '~' }
+	return text != "" && len(text) <= maxIdentifierLength && !strings.ContainsFunc(text, isUnprintable)
 }
 
 func rejectChange(change Change, cause error) RejectedChange {

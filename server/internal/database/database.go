@@ -90,11 +90,13 @@ func IsUnavailable(err error) bool {
 		return pgerrcode.IsConnectionException(serverError.Code) ||
 			pgerrcode.IsInsufficientResources(serverError.Code) ||
 			pgerrcode.IsOperatorIntervention(serverError.Code) ||
-			pgerrcode.IsTransactionRollback(serverError.Code)
+			pgerrcode.IsTransactionRollback(serverError.Code) ||
+			serverError.Code == pgerrcode.ReadOnlySQLTransaction
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError ||
 		errors.Is(err, io.ErrUnexpectedEOF) ||
 		errors.Is(err, driver.ErrBadConn) ||
+		errors.Is(err, sql.ErrTxDone) ||
 		errors.Is(err, pgconn.ErrConnClosed)
 }

@@ -42,11 +42,12 @@ func TestConcurrentInstancesApplyEachMigrationOnce(t *testing.T) {
 
 func TestIsUnavailableSeparatesOutagesFromDefects(t *testing.T) {
 	for code, expected := range map[string]bool{
-		pgerrcode.AdminShutdown:      true,
-		pgerrcode.TooManyConnections: true,
-		pgerrcode.DiskFull:           true,
-		pgerrcode.SyntaxError:        false,
-		pgerrcode.UniqueViolation:    false,
+		pgerrcode.AdminShutdown:          true,
+		pgerrcode.TooManyConnections:     true,
+		pgerrcode.DiskFull:               true,
+		pgerrcode.ReadOnlySQLTransaction: true,
+		pgerrcode.SyntaxError:            false,
+		pgerrcode.UniqueViolation:        false,
 	} {
 		err := fmt.Errorf("query: %w", &pgconn.PgError{Code: code})
 

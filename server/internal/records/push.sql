@@ -10,8 +10,10 @@ WITH account AS (
            change.updated_at, change.device_id, change.is_deleted,
            nullif(change.data, ''), nullif(change.date, ''), nullif(change.photo_id, '')::uuid
     FROM account,
-         unnest($2::text[], $3::text[], $4::bigint[], $5::text[],
-                $6::boolean[], $7::text[], $8::text[], $9::text[])
+         -- The subqueries hide the array lengths from the planner. It would otherwise plan each
+         -- small push anew, which takes longer than executing it.
+         unnest((SELECT $2::text[]), (SELECT $3::text[]), (SELECT $4::bigint[]), (SELECT $5::text[]),
+                (SELECT $6::boolean[]), (SELECT $7::text[]), (SELECT $8::text[]), (SELECT $9::text[]))
              WITH ORDINALITY
              AS change (collection, id, updated_at, device_id, is_deleted, data, date, photo_id, ordinal)
     -- At the record limit, only existing records can change.
