@@ -1,3 +1,7 @@
-export function createFakeKeepAwake() {
-  return {};
+/**
+ * Dev state: `isScreenKeptAwake`.
+ * @returns {import('services/keepAwake').KeepAwakeService}
+ */
+export function createFakeKeepAwake({ devState }) {
+  return { setEnabled: (isScreenKeptAwake) => devState.setValues({ isScreenKeptAwake }) };
 }

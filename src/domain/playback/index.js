@@ -1,12 +1,12 @@
 export { getSpokenCountdown, getSpokenText, listIntervalNotifications } from './announcements';
+export { describeStep } from './describe';
 export {
   getCurrentBlock,
   getCurrentRepetition,
   getCurrentStep,
   getNextBlock,
-  getSessionRemainingSec,
-  getStepEndTimestamp,
-  getStepProgress,
+  getSessionRemainingMinutes,
+  getStepDurationMs,
   getStepRemainingSec,
   isPlaybackFinished,
   listBlockProgress,
@@ -26,5 +26,6 @@ export {
   skipBreak,
   startPlayback,
   suspendPlayback,
-  swapCurrentExercise,
+  swapBlockExercise,
+  TICK_INTERVAL_MS,
 } from './transitions';

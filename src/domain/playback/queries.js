@@ -1,6 +1,6 @@
 // Functions that take `now` describe the current step only; `advancePlayback` crosses boundaries.
 
-import { getLocalDate, MS_PER_SECOND } from 'utils/dates';
+import { getLocalDate, MS_PER_SECOND, SECONDS_PER_MINUTE } from 'utils/dates';
 import { sumBy } from 'utils/numbers';
 
 function sumDurationMs(steps) {
@@ -51,6 +51,11 @@ export function getStepRemainingSec(playback, now) {
 export function getSessionRemainingSec(playback, now) {
   const laterSteps = playback.steps.slice(playback.stepIndex + 1);
   return getStepRemainingSec(playback, now) + sumDurationMs(laterSteps) / MS_PER_SECOND;
+}
+
+/** Returns the time left in the session for display, rounded up to whole minutes. */
+export function getSessionRemainingMinutes(playback, now) {
+  return Math.ceil(getSessionRemainingSec(playback, now) / SECONDS_PER_MINUTE);
 }
 
 /** Returns the played fraction of the current step, from 0 to 1. */

@@ -22,6 +22,8 @@ import { expandSession, isBreakStep } from './steps';
  */
 
 export const BREAK_EXTENSION_SEC = 20;
+/** How often a running playback is compared with the clock. */
+export const TICK_INTERVAL_MS = 100;
 
 const PREVIOUS_BLOCK_THRESHOLD_MS = 3000;
 
@@ -141,12 +143,15 @@ export function extendBreak(playback, now) {
   );
 }
 
-/** Restarts the current block with `exerciseId`, an ID from `listAlternatives`. */
-export function swapCurrentExercise(playback, exerciseId, now) {
-  // The alternative was listed for this block, even if the block has ended by `now`.
-  const { blockIndex } = getCurrentStep(playback);
+/**
+ * Puts `exerciseId`, an ID from `listAlternatives`, at `blockIndex`. Playback restarts at that
+ * block unless it is still ahead.
+ */
+export function swapBlockExercise(playback, blockIndex, exerciseId, now) {
   const session = swapExercise(playback.session, blockIndex, exerciseId);
-  return applyEvent(playback, now, (current) =>
-    enterBlock({ ...current, session, steps: expandSession(session) }, blockIndex),
-  );
+  return applyEvent(playback, now, (current) => {
+    const swapped = { ...current, session, steps: expandSession(session) };
+    const isAhead = blockIndex > getCurrentStep(current).blockIndex;
+    return isAhead ? swapped : enterBlock(swapped, blockIndex);
+  });
 }

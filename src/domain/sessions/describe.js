@@ -9,6 +9,11 @@ export function listEquipment(session) {
   return EQUIPMENT.filter(({ id }) => equipmentIds.includes(id));
 }
 
+/** Returns the ID of the exercise whose figure represents `session`: its first main exercise. */
+export function getFeaturedExerciseId({ sessionType, blocks }) {
+  return blocks.find(({ exerciseId }) => getExercise(exerciseId).kind === sessionType).exerciseId;
+}
+
 function formatDuration(durationSec) {
   const minutes = Math.floor(durationSec / SECONDS_PER_MINUTE);
   const seconds = durationSec % SECONDS_PER_MINUTE;

@@ -1,5 +1,5 @@
 export { composeSession } from './compose';
-export { describeBlock, listEquipment } from './describe';
+export { describeBlock, getFeaturedExerciseId, listEquipment } from './describe';
 export { getDefaultCheckIn } from './release';
 export {
   isCardioType,
@@ -8,5 +8,5 @@ export {
   listWeekSessions,
 } from './schedule';
 export { listEffortRatings } from './strength';
-export { listAlternatives, swapExercise } from './swap';
-export { calculateSessionMinutes } from './timing';
+export { applySwaps, listAlternatives, swapExercise } from './swap';
+export { calculateLoggedMinutes, calculateSessionMinutes } from './timing';

@@ -3,7 +3,7 @@ import { getExercise } from 'content/exercises';
 import { createGlideBlock, MIN_REPETITION_COUNT, updateBlock } from './blocks';
 import { countFloorDescents } from './positions';
 import { coversRegion } from './releaseBlocks';
-import { isCardioType } from './schedule';
+import { isCardioType, isSameScheduledSession } from './schedule';
 import { includesExercise, listAllowedExercises } from './selection';
 import { calculateDurationSec } from './timing';
 
@@ -80,4 +80,19 @@ export function listAlternatives(session, blockIndex, profile) {
   );
   const getRank = ({ regions }) => (regions[0] === current.regions[0] ? 0 : 1);
   return alternatives.sort((first, second) => getRank(first) - getRank(second));
+}
+
+/**
+ * Applies the ExerciseSwaps that belong to `session`, in order. A swap is ignored if a later change
+ * to the check-in or to `profile` has made it invalid.
+ */
+export function applySwaps(session, swaps, profile) {
+  return swaps
+    .filter((swap) => isSameScheduledSession(swap, session))
+    .reduce((current, { replacedExerciseId, exerciseId }) => {
+      const index = current.blocks.findIndex((block) => block.exerciseId === replacedExerciseId);
+      const isValid =
+        index >= 0 && listAlternatives(current, index, profile).some(({ id }) => id === exerciseId);
+      return isValid ? swapExercise(current, index, exerciseId) : current;
+    }, session);
 }

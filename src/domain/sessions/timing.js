@@ -54,3 +54,8 @@ export function calculateDurationSec(blocks) {
 export function calculateSessionMinutes(session) {
   return Math.ceil(calculateDurationSec(session.blocks) / SECONDS_PER_MINUTE);
 }
+
+/** Returns the length of a SessionLog for display: the nearest whole minute, and at least 1. */
+export function calculateLoggedMinutes({ durationSec }) {
+  return Math.max(1, Math.round(durationSec / SECONDS_PER_MINUTE));
+}

@@ -22,4 +22,13 @@
  * @property {number} [strokesPerMinute] Rowing intervals only.
  */
 
+/**
+ * A swap made before the session is started.
+ * @typedef {object} ExerciseSwap
+ * @property {Session['sessionType']} sessionType
+ * @property {string} scheduledDate
+ * @property {string} replacedExerciseId
+ * @property {string} exerciseId
+ */
+
 export {};
