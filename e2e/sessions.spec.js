@@ -50,7 +50,10 @@ test('the Player leads through both sides of a hold, with speech', async ({ app 
   await startFirstSession(app);
   await app.capture('player-get-ready');
   await app.tap(/^Up next/);
-  await app.getButton(/each side/).first().click();
+  await app
+    .getButton(/each side/)
+    .first()
+    .click();
 
   await app.tap('I’m ready');
   await playSeconds(app, 3);

@@ -22,7 +22,7 @@ import {
   skipBlock,
   skipBreak,
   suspendPlayback,
-  swapCurrentExercise,
+  swapBlockExercise,
 } from './transitions';
 
 const started = playSession(SHORT_RELEASE, 0);
@@ -162,11 +162,20 @@ describe('breaks', () => {
   });
 });
 
-test('swapCurrentExercise restarts the block with the new exercise', () => {
+test('swapBlockExercise restarts the current block with the new exercise', () => {
   const playback = playSession(SHORT_RELEASE, 80);
 
-  const swapped = swapCurrentExercise(playback, 'front-neck-release', getTimestampAt(80));
+  const swapped = swapBlockExercise(playback, 1, 'front-neck-release', getTimestampAt(80));
 
   expect(getCurrentBlock(swapped).exerciseId).toBe('front-neck-release');
   expect(getCurrentStep(swapped)).toMatchObject({ blockIndex: 1, type: 'getReady' });
+});
+
+test('swapBlockExercise keeps the current step when the block is still ahead', () => {
+  const now = getTimestampAt(17);
+
+  const swapped = swapBlockExercise(started, 1, 'front-neck-release', now);
+
+  expect(swapped.session.blocks[1].exerciseId).toBe('front-neck-release');
+  expect(getStepRemainingSec(swapped, now)).toBe(15);
 });

@@ -1,5 +1,7 @@
-import { composeTestSession } from '../../../dev/testing/sessionFixtures';
-import { describeBlock, listEquipment } from './describe';
+import { getExercise } from 'content/exercises';
+
+import { assertForAllOptions, composeTestSession } from '../../../dev/testing/sessionFixtures';
+import { describeBlock, getFeaturedExerciseId, listEquipment } from './describe';
 
 test('lists each item of equipment once', () => {
   const equipment = listEquipment(composeTestSession('strength'));
@@ -29,3 +31,14 @@ test('describes an interval by its effort', () => {
 test('shows an incline of zero', () => {
   expect(describeBlock(composeTestSession('incline').blocks[0]).machineSetting).toBe('Incline 0%');
 });
+
+test.each(['release', 'strength', 'posture', 'walk', 'incline', 'row'])(
+  'every %s session has a featured exercise of its own kind',
+  (sessionType) => {
+    assertForAllOptions(100, (options) => {
+      const exerciseId = getFeaturedExerciseId(composeTestSession(sessionType, options));
+
+      expect(getExercise(exerciseId).kind).toBe(sessionType);
+    });
+  },
+);

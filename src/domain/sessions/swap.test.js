@@ -5,7 +5,7 @@ import {
   listSessionExercises,
 } from '../../../dev/testing/sessionFixtures';
 import { countFloorDescents } from './positions';
-import { listAlternatives, swapExercise } from './swap';
+import { applySwaps, listAlternatives, swapExercise } from './swap';
 import { calculateDurationSec } from './timing';
 
 const RUN_COUNT = 40;
@@ -88,4 +88,27 @@ test('strength alternatives share the pattern and are at most one level harder',
 
 test.each(['strength', 'walk'])('the %s warm-up has no alternative', (sessionType) => {
   expect(listAlternativeIds(sessionType, 0)).toEqual([]);
+});
+
+describe('applySwaps', () => {
+  const { profile, scheduledDate } = createSessionInputs();
+  const session = composeTestSession('strength');
+  const swap = {
+    sessionType: 'strength',
+    scheduledDate,
+    replacedExerciseId: 'wall-hip-hinge',
+    exerciseId: 'glute-bridge',
+  };
+
+  test('replaces the exercise', () => {
+    expect(applySwaps(session, [swap], profile).blocks[2].exerciseId).toBe('glute-bridge');
+  });
+
+  test('ignores a swap of another date', () => {
+    expect(applySwaps(session, [{ ...swap, scheduledDate: '2027-01-12' }], profile)).toBe(session);
+  });
+
+  test('ignores a swap that a comfort setting now excludes', () => {
+    expect(applySwaps(session, [swap], { ...profile, avoidedDemands: ['floor'] })).toBe(session);
+  });
 });

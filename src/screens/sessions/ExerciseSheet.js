@@ -74,7 +74,12 @@ export function ExerciseSheet({ navigation, route }) {
           <Text>{instruction}</Text>
         </View>
       ))}
-      <Notice tone="success" icon="leaf-outline" title="To make it easier:" message={easierOption} />
+      <Notice
+        tone="success"
+        icon="leaf-outline"
+        title="To make it easier:"
+        message={easierOption}
+      />
       {alternatives.length > 0 && <Alternatives exercises={alternatives} onSelect={swapExercise} />}
     </Sheet>
   );

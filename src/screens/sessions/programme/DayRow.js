@@ -14,7 +14,12 @@ import { useSessionNavigation } from '../useSessionNavigation';
 
 const STATUS_STYLES = {
   done: { label: 'Done', icon: 'checkmark-circle', color: 'success', background: 'successTint' },
-  unfinished: { label: 'Resume', icon: 'pause-circle', color: 'primary', background: 'primaryTint' },
+  unfinished: {
+    label: 'Resume',
+    icon: 'pause-circle',
+    color: 'primary',
+    background: 'primaryTint',
+  },
   missed: { label: 'Catch up', icon: 'refresh-circle', color: 'notice', background: 'noticeTint' },
   due: { label: 'To do', icon: 'play-circle', color: 'primary', background: 'primaryTint' },
   upcoming: { label: 'Planned', color: 'textSecondary', background: 'surfaceMuted' },
