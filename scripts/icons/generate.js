@@ -7,8 +7,8 @@ const OUTPUT_DIRECTORY = 'assets/images';
 // The canvas is 100 units square and centred on the origin. The mark's radius is 54 units.
 const MARK = `
   <circle cx="5" cy="-34" r="10" fill="white"/>
-  <path d="M-28,33 L-36,26 Q-22,15 -16,-16 L1,8 L21,-16 Q21,10 27,33 L37,30"
-    fill="none" stroke="white" stroke-width="12" stroke-linecap="round" stroke-linejoin="round"/>`;
+  <path d="M-26,34 L-37,25 Q-22,15 -16,-16 L1,8 L21,-16 Q20,10 26,34 L39,29"
+    fill="none" stroke="white" stroke-width="11" stroke-linecap="round" stroke-linejoin="round"/>`;
 
 const GRADIENT = `
   <linearGradient id="brand" x1="0" y1="0" x2="1" y2="1">

@@ -58,7 +58,7 @@ export const BREATH_FIGURES = {
     keyframes: createBreath({ ribExpansion: 2.8, arms: { joint: [35, 7], target: [20.5, 11.4] } }),
     props: FRONT_SEATED_PROPS,
     guides: [
-      createBreathDisc({ center: [0, -86], radius: 48 }),
+      createBreathDisc({ center: [0, -86], radius: 44 }),
       ...FLANK_GLOWS,
       ...createBreathArrows({ from: [26, -67], to: [39, -67] }),
       ...createBreathArrows({ from: [-26, -67], to: [-39, -67] }),

@@ -78,6 +78,11 @@ const getFrontEdge = (sections, length) =>
 const getBackEdge = (sections, length) =>
   sections.map(({ fraction, back }) => [-back, fraction * length]);
 
+/** Turns a vertex's handles parallel to the bone, so that two outlines meet without a notch. */
+function alignHandles({ point, inControl, outControl }) {
+  return { point, inControl: [point[0], inControl[1]], outControl: [point[0], outControl[1]] };
+}
+
 /** Returns a closed outline in bone coordinates. `hasHem` cuts the far end straight. */
 function createOutline(sections, length, { hasHem = false } = {}) {
   const front = getFrontEdge(sections, length);
@@ -93,7 +98,14 @@ function createOutline(sections, length, { hasHem = false } = {}) {
   const end = hasHem
     ? [markCorner(frontEnd), markCorner(backEnd)]
     : [frontEnd, ...createCap(frontEnd), backEnd];
-  return createSpline([...startCap, ...front, ...end, ...back]);
+  const capEnds = [front[0], frontEnd, backEnd, back.at(-1)];
+  const { vertices } = createSpline([...startCap, ...front, ...end, ...back]);
+  return {
+    isClosed: true,
+    vertices: vertices.map((vertex) =>
+      capEnds.includes(vertex.point) ? alignHandles(vertex) : vertex,
+    ),
+  };
 }
 
 /** Returns both long edges, which separate a forearm from the skin behind it. */
