@@ -10,7 +10,7 @@
 export const IDENTITY_TRANSFORM = { position: [0, 0], rotationDeg: 0 };
 
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
-export const toDegrees = (radians) => (radians * 180) / Math.PI;
+const toDegrees = (radians) => (radians * 180) / Math.PI;
 
 /** Returns the equivalent angle between -180 and 180. */
 export const normalizeAngle = (degrees) => degrees - 360 * Math.round(degrees / 360);
