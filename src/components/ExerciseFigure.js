@@ -1,51 +1,26 @@
 import LottieView from 'lottie-react-native';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FIGURE_ASSETS } from 'content/figures/assets.generated';
 import { LIGHT_COLORS } from 'theme/colors';
 
 // An animation is two square panels side by side: the plain figure, then the figure with its glow.
-// Time segments cannot do this, because resume() on iOS discards the segment.
+// Time segments cannot do this, because iOS discards the segment when playback resumes.
 const PANEL_COUNT = 2;
+
+// Pausing by speed holds the frame in every player: pause() is dropped while the file loads, and a
+// later prop change undoes it. The speed is above zero because some players ignore zero.
+const PAUSED_SPEED = 0.0001;
 
 /** The unequal corners give the backdrop its irregular outline. */
 function getBackdropOutline(size) {
   return {
     borderTopLeftRadius: size * 0.54,
-    borderTopRightRadius: size * 0.45,
-    borderBottomRightRadius: size * 0.42,
-    borderBottomLeftRadius: size * 0.44,
+    borderTopRightRadius: size * 0.46,
+    borderBottomRightRadius: size * 0.49,
+    borderBottomLeftRadius: size * 0.46,
   };
 }
-
-const LoopingAnimation = memo(function LoopingAnimation({ source, size, isPlaying, speed }) {
-  const animationRef = useRef(null);
-  // Android rewinds whenever autoPlay turns true, so it keeps its initial value.
-  const [shouldAutoPlay] = useState(isPlaying);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const markLoaded = useCallback(() => setIsLoaded(true), []);
-
-  // Players drop commands while the file is loading, so this also runs once it has loaded.
-  useEffect(() => {
-    if (isPlaying) animationRef.current.resume();
-    else animationRef.current.pause();
-  }, [isPlaying, isLoaded]);
-
-  const dimensions = { width: size * PANEL_COUNT, height: size };
-  return (
-    <LottieView
-      ref={animationRef}
-      source={source}
-      autoPlay={shouldAutoPlay}
-      loop
-      speed={speed}
-      onAnimationLoaded={markLoaded}
-      style={dimensions}
-      webStyle={dimensions}
-    />
-  );
-});
 
 /**
  * The looping figure of an exercise. `hasGlow` adds the working muscle, direction arrows and breath
@@ -65,6 +40,7 @@ export function ExerciseFigure({
     ? { accessible: true, role: 'img', 'aria-label': accessibilityLabel }
     : { 'aria-hidden': true };
   const outline = hasBackdrop ? getBackdropOutline(size) : { borderRadius: size / 2 };
+  const animationSize = { width: size * PANEL_COUNT, height: size };
   // Mirroring also swaps the two panels.
   const translateX = hasGlow === isMirrored ? 0 : -size;
   const transform = [{ translateX }, { scaleX: isMirrored ? -1 : 1 }];
@@ -79,13 +55,15 @@ export function ExerciseFigure({
         hasBackdrop && styles.backdrop,
       ]}
     >
-      <View testID="figure-panels" style={{ width: size * PANEL_COUNT, transform }}>
-        <LoopingAnimation
+      <View testID="figure-panels" style={[animationSize, { transform }]}>
+        <LottieView
           key={exerciseId}
           source={FIGURE_ASSETS[exerciseId].animation}
-          size={size}
-          isPlaying={isPlaying}
-          speed={speed}
+          autoPlay
+          loop
+          speed={isPlaying ? speed : PAUSED_SPEED}
+          style={animationSize}
+          webStyle={animationSize}
         />
       </View>
       <View style={[StyleSheet.absoluteFill, styles.rim, outline]} />

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import LottieView from 'lottie-react-native';
 
 import { ExerciseFigure } from './ExerciseFigure';
@@ -15,17 +15,6 @@ const SIZE = 100;
 const createFigure = (props) => <ExerciseFigure exerciseId="easy-walk" size={SIZE} {...props} />;
 const getLottieView = () => screen.UNSAFE_getByType(LottieView);
 
-let commands;
-
-beforeEach(() => {
-  commands = [];
-  for (const command of ['play', 'pause', 'resume']) {
-    jest.spyOn(LottieView.prototype, command).mockImplementation(() => commands.push(command));
-  }
-});
-
-afterEach(() => jest.restoreAllMocks());
-
 test('is an image when it has a label', () => {
   render(createFigure({ accessibilityLabel: 'Easy walk' }));
 
@@ -38,24 +27,19 @@ test('is hidden from screen readers without a label', () => {
   expect(screen.root).toHaveProp('aria-hidden', true);
 });
 
-test('pauses and resumes without restarting', () => {
-  render(createFigure());
-  commands = [];
+test('holds its frame while paused', () => {
+  render(createFigure({ isPlaying: false }));
 
-  screen.rerender(createFigure({ isPlaying: false }));
-  screen.rerender(createFigure({ isPlaying: true }));
-
-  expect(commands).toEqual(['pause', 'resume']);
+  expect(getLottieView().props.speed).toBeCloseTo(0, 3);
 });
 
-test('repeats a pause that was sent before the file loaded', () => {
-  render(createFigure());
-  screen.rerender(createFigure({ isPlaying: false }));
-  commands = [];
+test('resumes the same player at its speed', () => {
+  render(createFigure({ isPlaying: false, speed: 1.5 }));
+  const pausedPlayer = getLottieView().instance;
 
-  act(() => getLottieView().props.onAnimationLoaded());
+  screen.rerender(createFigure({ isPlaying: true, speed: 1.5 }));
 
-  expect(commands).toEqual(['pause']);
+  expect(pausedPlayer.props.speed).toBe(1.5);
 });
 
 test('mounts a new player for another exercise', () => {

@@ -7,7 +7,7 @@ const INCLINE_DEG = 7;
 const WALK = {
   view: 'side',
   peakProgress: 0.5,
-  props: [createShadow({ left: -44, right: 48 })],
+  props: [createShadow({ left: -38, right: 44 })],
   guides: [SIDE_GLOWS.frontOfThigh],
 };
 

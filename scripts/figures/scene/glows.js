@@ -40,8 +40,6 @@ const OUTER_HIP = { center: [3.5, 6], width: 13, length: 30 };
 export const SIDE_GLOWS = {
   backOfNeck: createGlow('neck', { center: [-2.6, 0.5], width: 8, length: 18, tiltDeg: 14 }),
   frontOfNeck: createGlow('neck', { center: [3.6, -0.5], width: 8, length: 15, tiltDeg: -10 }),
-  shoulder: createGlow('nearUpperArm', SHOULDER),
-  farShoulder: createGlow('farUpperArm', { ...SHOULDER, center: [0, -6], length: 26 }),
   chest: createGlow('chest', {
     center: [5.5, -4],
     width: 10,

@@ -116,6 +116,6 @@ export const SHOULDER_FIGURES = {
       farArm: placeHandOnWall(WALL_X, 176),
     }),
     props: [STANDING_SHADOW, createSideWall({ x: WALL_X })],
-    guides: [SIDE_GLOWS.farShoulder, createArrow({ from: [56, -134], to: [56, -160] })],
+    guides: [SIDE_GLOWS.upperBack, createArrow({ from: [56, -134], to: [56, -160] })],
   },
 };
