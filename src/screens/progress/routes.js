@@ -1,1 +1,7 @@
-export const PROGRESS_ROUTES = [];
+import { SampleHistoryScreen } from './history/SampleHistoryScreen';
+import { SessionHistoryScreen } from './history/SessionHistoryScreen';
+
+export const PROGRESS_ROUTES = [
+  { name: 'SampleHistory', getComponent: () => SampleHistoryScreen },
+  { name: 'SessionHistory', getComponent: () => SessionHistoryScreen },
+];

@@ -5,8 +5,11 @@ import { summarizePeriod } from 'domain/reviews/summary';
 import { selectCurrentDate } from 'store/app/slice';
 import { selectLatestWeightKg } from 'store/health/selectors';
 import { selectPlans, selectProfile } from 'store/programme/selectors';
-import { selectProgrammeStartDate, selectWeightTrend } from 'store/progress/selectors';
-import { selectRecordsInRange } from 'store/records/selectors';
+import {
+  selectProgrammeStartDate,
+  selectSessionLogsInRange,
+  selectWeightTrend,
+} from 'store/progress/selectors';
 
 const selectDateArgument = (state, date) => date ?? selectCurrentDate(state);
 
@@ -48,10 +51,7 @@ const selectReviewPeriod = createSelector(
 /** Returns the totals of the current phase, or of the whole programme for the final review. */
 export const selectReviewSummary = createSelector(
   [
-    (state) => {
-      const { startDate, endDate } = selectReviewPeriod(state);
-      return selectRecordsInRange(state, 'sessionLogs', startDate, endDate);
-    },
+    (state) => selectSessionLogsInRange(state, selectReviewPeriod(state)),
     (state) => selectWeightTrend(state, selectReviewPeriod(state)),
   ],
   summarizePeriod,
