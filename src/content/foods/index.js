@@ -31,3 +31,7 @@ export function getFood(name) {
 export function listFoods() {
   return Object.keys(FOOD_TABLE).map(getFood);
 }
+
+export function hasFood(name) {
+  return Object.hasOwn(FOOD_TABLE, name);
+}

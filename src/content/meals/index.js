@@ -25,3 +25,8 @@ import { SNACKS } from './snacks';
  * @type {Record<string, Recipe[]>}
  */
 export const RECIPES_BY_SLOT = { first: FIRST_MEALS, dinner: DINNERS, snack: SNACKS };
+
+/** @returns {Recipe | undefined} */
+export function findRecipe({ mealId, slot }) {
+  return RECIPES_BY_SLOT[slot].find(({ id }) => id === mealId);
+}

@@ -27,6 +27,7 @@ function formatUnitCount(count, unit) {
 
 function formatSpoons(tablespoonCount) {
   const teaspoonCount = Math.round(tablespoonCount * TEASPOONS_PER_TABLESPOON);
+  if (teaspoonCount === 0) return 'under ½ tsp';
   if (teaspoonCount < TEASPOONS_PER_TABLESPOON) return `${teaspoonCount} tsp`;
   return `${formatFraction(roundCount(Math.max(1, tablespoonCount)))} tbsp`;
 }

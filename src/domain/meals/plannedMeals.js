@@ -1,4 +1,4 @@
-import { RECIPES_BY_SLOT } from 'content/meals';
+import { findRecipe, RECIPES_BY_SLOT } from 'content/meals';
 import { sumBy } from 'utils/numbers';
 
 import { scaleIngredients } from './portions';
@@ -37,7 +37,7 @@ const TARGET_SHARE_BY_SLOT = { first: 0.4, dinner: 0.42, snack: 0.18 };
  * @returns {PlannedMeal}
  */
 export function createPlannedMeal({ mealId, slot, kcalTarget, avoidedFoods }) {
-  const recipe = RECIPES_BY_SLOT[slot].find(({ id }) => id === mealId);
+  const recipe = findRecipe({ mealId, slot });
   const { name, method, lines } = applySubstitutions(recipe, avoidedFoods);
   const ingredients = scaleIngredients(lines, kcalTarget * TARGET_SHARE_BY_SLOT[slot]);
   const sumField = (field) => Math.round(sumBy(ingredients, (ingredient) => ingredient[field]));

@@ -63,6 +63,7 @@ function ItemCard({ form, index, onRemove }) {
           name={`${path}.grams`}
           label="Amount"
           aria-label="Amount in grams"
+          placeholder="Optional"
           unit="g"
           inputMode="decimal"
           selectTextOnFocus

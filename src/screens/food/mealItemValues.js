@@ -11,8 +11,8 @@ import { describeAcceptedRange, getQuantityTexts, parseQuantity } from 'utils/un
  * @property {import('domain/mealItems').MealItem} basis
  */
 
-export function createBlankItemValue() {
-  return { name: '', grams: '', kcal: [''], basis: { name: '', grams: null, kcal: 0 } };
+export function createBlankItemValue(name = '') {
+  return { name, grams: '', kcal: [''], basis: { name, grams: null, kcal: 0 } };
 }
 
 /** @returns {ItemValue[]} */

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
+import { formatItemNames, sumItemKcal } from 'domain/mealItems';
 import { deleteRecord, saveRecord } from 'store/records/thunks';
 import { getLocalDate, getLocalTime } from 'utils/dates';
-import { sumBy } from 'utils/numbers';
 
 // The payload of both events is the MealLog.
 export const mealLogged = createAction('food/mealLogged');
@@ -22,7 +22,7 @@ export const logMeal =
       createdAt: now,
       ...details,
       date,
-      kcalTotal: sumBy(details.items, (item) => item.kcal),
+      kcalTotal: sumItemKcal(details.items),
       approved: true,
     };
     dispatch(saveRecord('mealLogs', mealLog));
@@ -34,3 +34,26 @@ export const deleteMealLog = (mealLog) => (dispatch) => {
   dispatch(deleteRecord('mealLogs', mealLog));
   dispatch(mealLogDeleted(mealLog));
 };
+
+/** Saves a copy of `mealLog` under a new ID, without emitting `mealLogged`. */
+export const restoreMealLog =
+  (mealLog) =>
+  (dispatch, _getState, { device }) =>
+    dispatch(saveRecord('mealLogs', { ...mealLog, id: device.createUuid() }));
+
+/** Replaces the `items` of `mealLog`, and moves it if `date` differs. Emits neither event. */
+export const updateMealLog =
+  (mealLog, { date, items }) =>
+  async (dispatch) => {
+    const isRenamed =
+      mealLog.source !== 'plan' && formatItemNames(items) !== formatItemNames(mealLog.items);
+    const name = isRenamed ? formatItemNames(items) : mealLog.name;
+    const editedLog = { ...mealLog, name, items, kcalTotal: sumItemKcal(items) };
+
+    if (date === mealLog.date) {
+      await dispatch(saveRecord('mealLogs', editedLog));
+    } else {
+      await dispatch(restoreMealLog({ ...editedLog, date, time: null }));
+      await dispatch(deleteRecord('mealLogs', mealLog));
+    }
+  };

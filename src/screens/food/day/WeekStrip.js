@@ -1,0 +1,118 @@
+import { View } from 'react-native';
+import { Card } from 'components/Card';
+import { IconButton } from 'components/IconButton';
+import { Text } from 'components/Text';
+import { Touchable } from 'components/Touchable';
+import { createStyles } from 'context/ThemeContext';
+import { useLayout } from 'hooks/useLayout';
+import { SPACING } from 'theme/tokens';
+import { addDays, DAYS_PER_WEEK, getWeekStartDate, listDates } from 'utils/dates';
+import { formatDate, formatNumber } from 'utils/format';
+
+const DAY_CIRCLE_SIZE = 38;
+
+function DayButton({ date, isSelected, isToday, onPress }) {
+  const styles = useStyles();
+  const dayOfMonth = Number(date.split('-').at(-1));
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDate(date, 'full')}${isToday ? ', today' : ''}`}
+      onPress={onPress}
+      style={styles.day}
+    >
+      <Text variant="label" color={isToday ? 'primary' : 'textSecondary'}>
+        {formatDate(date, 'shortWeekday')}
+      </Text>
+      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+        <Text
+          variant="secondaryStrong"
+          color={isSelected ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatNumber(dayOfMonth)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chooses `date` from its calendar week, with buttons for the adjacent weeks and `currentDate`. */
+export function WeekStrip({ date, currentDate, onChange }) {
+  const styles = useStyles();
+  const { isNarrow } = useLayout();
+  const startDate = getWeekStartDate(date);
+
+  return (
+    <Card style={[styles.card, isNarrow && styles.fullWidth]}>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous week"
+          color="primary"
+          backgroundColor="transparent"
+          onPress={() => onChange(addDays(date, -DAYS_PER_WEEK))}
+        />
+        <View style={styles.title}>
+          <Text aria-live="polite" variant="secondaryStrong">
+            {date === currentDate ? `Today, ${formatDate(date)}` : formatDate(date, 'short')}
+          </Text>
+          {date !== currentDate && (
+            <Touchable onPress={() => onChange(currentDate)} style={styles.link}>
+              <Text variant="secondaryStrong" color="primary">
+                Back to today
+              </Text>
+            </Touchable>
+          )}
+        </View>
+        <IconButton
+          icon="chevron-forward"
+          label="Next week"
+          color="primary"
+          backgroundColor="transparent"
+          onPress={() => onChange(addDays(date, DAYS_PER_WEEK))}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Day" style={styles.row}>
+        {listDates(startDate, addDays(startDate, DAYS_PER_WEEK - 1)).map((weekDate) => (
+          <DayButton
+            key={weekDate}
+            date={weekDate}
+            isSelected={weekDate === date}
+            isToday={weekDate === currentDate}
+            onPress={() => onChange(weekDate)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: 0, paddingHorizontal: SPACING.xs, paddingTop: 0, paddingBottom: SPACING.md },
+  // Seven targets of at least 44 points need the whole width of a narrow window.
+  fullWidth: { marginHorizontal: -SPACING.page, borderRadius: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+  },
+  link: { justifyContent: 'center' },
+  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACING.xs },
+  circle: {
+    width: DAY_CIRCLE_SIZE,
+    height: DAY_CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: DAY_CIRCLE_SIZE / 2,
+    backgroundColor: colors.surfaceMuted,
+  },
+  today: { borderWidth: 2, borderColor: colors.primary },
+  selected: { backgroundColor: colors.primary },
+}));
