@@ -19,7 +19,7 @@ test('the first visit asks for her details and explains the target', async ({ ap
 
   await app.tap('Set up my meals');
   await app.tap('Next');
-  await expect(app.getText(/^Enter a number from 4 st/)).toBeVisible();
+  await expect(app.getText(/from 4 st 11 lb to 47 st 3 lb/)).toBeVisible();
   await app.capture('food-setup-invalid');
   await app.chooseOption('Kilograms');
   await app.fillField('Weight in kilograms', '93,5');

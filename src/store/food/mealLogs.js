@@ -3,9 +3,10 @@ import { formatItemNames, sumItemKcal } from 'domain/mealItems';
 import { deleteRecord, saveRecord } from 'store/records/thunks';
 import { getLocalDate, getLocalTime } from 'utils/dates';
 
-// The payload of both events is the MealLog.
+// The payload of each event is the MealLog.
 export const mealLogged = createAction('food/mealLogged');
 export const mealLogDeleted = createAction('food/mealLogDeleted');
+export const mealLogRestored = createAction('food/mealLogRestored');
 
 /**
  * Creates an approved MealLog from `details` (`source`, `name`, `items` and the fields of that
@@ -35,16 +36,19 @@ export const deleteMealLog = (mealLog) => (dispatch) => {
   dispatch(mealLogDeleted(mealLog));
 };
 
-/** Saves a copy of `mealLog` under a new ID, without emitting `mealLogged`. */
+/** Undoes `deleteMealLog`. A deleted ID cannot be used again, so the log gets a new one. */
 export const restoreMealLog =
-  (mealLog) =>
-  (dispatch, _getState, { device }) =>
-    dispatch(saveRecord('mealLogs', { ...mealLog, id: device.createUuid() }));
+  (deletedLog) =>
+  (dispatch, _getState, { device }) => {
+    const mealLog = { ...deletedLog, id: device.createUuid() };
+    dispatch(saveRecord('mealLogs', mealLog));
+    dispatch(mealLogRestored(mealLog));
+  };
 
-/** Replaces the `items` of `mealLog`, and moves it if `date` differs. Emits neither event. */
+/** Replaces the `items` of `mealLog`, and moves it if `date` differs. Emits no event. */
 export const updateMealLog =
   (mealLog, { date, items }) =>
-  async (dispatch) => {
+  async (dispatch, _getState, { device }) => {
     const isRenamed =
       mealLog.source !== 'plan' && formatItemNames(items) !== formatItemNames(mealLog.items);
     const name = isRenamed ? formatItemNames(items) : mealLog.name;
@@ -53,7 +57,8 @@ export const updateMealLog =
     if (date === mealLog.date) {
       await dispatch(saveRecord('mealLogs', editedLog));
     } else {
-      await dispatch(restoreMealLog({ ...editedLog, date, time: null }));
+      const movedLog = { ...editedLog, id: device.createUuid(), date, time: null };
+      await dispatch(saveRecord('mealLogs', movedLog));
       await dispatch(deleteRecord('mealLogs', mealLog));
     }
   };
