@@ -24,6 +24,7 @@ function createPlatformProject(platform, excludedPlatform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     setupFiles: ['<rootDir>/dev/testing/jestSetup.js'],
+    transform: { '\\.lottie$': 'jest-expo/src/preset/assetFileTransformer.js' },
     testMatch: [
       '<rootDir>/src/{components,context,hooks,navigation,screens,services}/**/*.test.js',
     ],

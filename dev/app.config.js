@@ -9,5 +9,6 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
   android: { package: expo.android.package },
+  web: { favicon: '../assets/images/icon.png' },
   extra: { apiPort: process.env.PORT ?? '8080' },
 };
