@@ -14,7 +14,9 @@ import { PHASE_COUNT } from '../programme';
 export function proposePlan({ profile, plan, date, latestWeightKg, prefersMaintenance }) {
   const reviewCount = plan.reviewCount + 1;
   return createPlan(profile, {
+    ...plan,
     effectiveDate: date,
+    phaseStartDate: date,
     reviewCount,
     weightKg: latestWeightKg ?? plan.weightKg,
     isMaintenance: reviewCount === PHASE_COUNT && prefersMaintenance,

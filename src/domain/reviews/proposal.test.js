@@ -43,6 +43,13 @@ describe('proposePlan', () => {
     expect(createProposal({ latestWeightKg: null }).proposedPlan.baseKcal).toBe(1500);
   });
 
+  test('narrows the window by one hour after her chosen length was shortened', () => {
+    const { plan } = createProposal({ targetWindowHours: 12, reviewCount: 2 });
+    const profile = createProfile({ ...SAMPLE_ANSWERS, targetWindowHours: 8 });
+
+    expect(proposePlan({ profile, plan, date: '2027-05-03' }).windowHours).toBe(11);
+  });
+
   test('removes the deficit for maintenance at the final review', () => {
     const { proposedPlan } = createProposal({ reviewCount: 3 });
 

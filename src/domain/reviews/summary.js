@@ -3,7 +3,7 @@ import { formatMinutes, formatNumber } from 'utils/format';
 import { sumBy } from 'utils/numbers';
 
 import { calculateTrendChange } from '../progress/trend';
-import { describeWeightChange } from '../progress/weightChange';
+import { describeWeightChange } from '../progress/weight';
 
 /** Returns the totals of a review period. `weightChangeKg` is null for fewer than two weights. */
 export function summarizePeriod(sessionLogs, weightTrend) {

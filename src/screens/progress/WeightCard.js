@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Text } from 'components/Text';
 import { listWeightTicks } from 'domain/progress/axes';
-import { describeWeightChange } from 'domain/progress/weightChange';
+import { describeWeightChange, formatMeanWeight } from 'domain/progress/weight';
 import { useUnits } from 'hooks/useUnits';
 import { selectWeightSeries } from 'store/progress/selectors';
 import { formatRelativeDate } from 'utils/format';
@@ -21,7 +21,7 @@ function formatChange(changeKg, weightUnit) {
 export function WeightCard({ range }) {
   const { weightUnit } = useUnits();
   const { points, latestSample, change } = useSelector((state) => selectWeightSeries(state, range));
-  const formatValue = (weightKg) => formatWeight(weightKg, weightUnit);
+  const formatPointWeight = range.bucketUnit === 'day' ? formatWeight : formatMeanWeight;
 
   if (points.length === 0) {
     return (
@@ -38,7 +38,7 @@ export function WeightCard({ range }) {
   return (
     <ChartCard
       title="Weight trend"
-      headline={formatValue(latestSample.trend)}
+      headline={formatMeanWeight(latestSample.trend, weightUnit)}
       changeLabel={formatChange(change, weightUnit)}
       range={range}
       points={points}
@@ -46,12 +46,12 @@ export function WeightCard({ range }) {
         points.flatMap(({ value, trend }) => [value, trend]),
         weightUnit,
       )}
-      formatValue={formatValue}
+      formatValue={(weightKg) => formatPointWeight(weightKg, weightUnit)}
       Marks={TrendMarks}
       color="primary"
     >
       <Text variant="secondary" color="textSecondary">
-        {`Latest: ${formatValue(latestSample.value)} · ${formatRelativeDate(latestSample.date, range.endDate)}`}
+        {`Latest: ${formatWeight(latestSample.value, weightUnit)} · ${formatRelativeDate(latestSample.date, range.endDate)}`}
       </Text>
       <SampleActions type="weight" />
     </ChartCard>

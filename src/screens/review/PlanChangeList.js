@@ -35,7 +35,7 @@ function PlanChangeRow({ field, plan, proposedPlan, note }) {
         {isChanged ? (
           <View style={styles.values}>
             <Text color="textSecondary">{formatNumber(currentValue)}</Text>
-            <Icon name="arrow-forward" color="textSecondary" size={16} />
+            <Icon name="arrow-forward" color="textSecondary" size={isLargeText ? 24 : 16} />
             <Text variant="bodyStrong">{proposedText}</Text>
           </View>
         ) : (

@@ -9,7 +9,6 @@ import { ScreenHeader } from 'components/ScreenHeader';
 import { ScreenTitle } from 'components/ScreenTitle';
 import { Skeleton } from 'components/Skeleton';
 import { Text } from 'components/Text';
-import { showToast } from 'components/Toast';
 import { PHASE_COUNT, PROGRAMME_WEEK_COUNT } from 'domain/programme';
 import { selectIsHistoryLoaded } from 'store/persistence/slice';
 import { selectLatestPlan, selectProposedPlan } from 'store/reviews/selectors';
@@ -38,7 +37,6 @@ export function ReviewProposal({ review: { week, isFinal } }) {
   function handleLater() {
     dispatch(deferReview({ week, prefersMaintenance }));
     navigation.goBack();
-    showToast('Nothing has changed. Your review will wait for you.');
   }
 
   return (

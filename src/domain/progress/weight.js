@@ -1,8 +1,14 @@
 import { formatNumber } from 'utils/format';
 import { roundToStep } from 'utils/numbers';
-import { UNITS } from 'utils/units';
+import { formatWeight, UNITS } from 'utils/units';
 
 const DISPLAY_PRECISION = 0.1;
+
+/** Formats a mean with one decimal. `formatWeight` alone keeps two, as for a typed value. */
+export function formatMeanWeight(weightKg, weightUnit) {
+  const precisionKg = DISPLAY_PRECISION * UNITS[weightUnit].metricFactor;
+  return formatWeight(roundToStep(weightKg, precisionKg), weightUnit);
+}
 
 /**
  * Returns the direction of `changeKg`, and its magnitude in the smallest part of `weightUnit`:
