@@ -5,6 +5,7 @@ import { IconBadge } from 'components/IconBadge';
 import { Notice } from 'components/Notice';
 import { Skeleton } from 'components/Skeleton';
 import { Text } from 'components/Text';
+import { showErrorToast } from 'components/Toast';
 import { describeSchedule } from 'domain/reminders';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 import { useLayout } from 'hooks/useLayout';
@@ -47,7 +48,7 @@ export function ScheduleStatus() {
         title="Notifications are off for Midstride."
         message="No reminders are set. Allow notifications in Settings and we’ll set the ones you choose here."
         actionLabel="Open Settings"
-        onAction={() => Linking.openSettings()}
+        onAction={() => Linking.openSettings().catch(showErrorToast)}
       />
     );
   }

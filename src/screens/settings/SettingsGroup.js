@@ -26,6 +26,11 @@ export function SettingsGroup() {
         onPress={() => navigation.navigate('Reminders')}
       />
       <HealthDataRow />
+      <ListRow
+        icon="body-outline"
+        title="About you"
+        onPress={() => navigation.navigate('AboutYou')}
+      />
       <ListRow icon="leaf-outline" title="Comfort" onPress={() => navigation.navigate('Comfort')} />
       <ListRow
         icon="options-outline"

@@ -1,6 +1,8 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { tokenRefused } from 'store/account/slice';
+import { deleteAccount, signOut } from 'store/account/thunks';
 import { appForegrounded, clockTicked } from 'store/app/slice';
+import { clearLocalData } from 'store/app/thunks';
 import { purchaseProduct, refreshEntitlement } from 'store/billing/thunks';
 import { updateProgramme } from 'store/programme/thunks';
 import { selectAllRecords } from 'store/records/selectors';
@@ -211,5 +213,65 @@ describe('trial reminder', () => {
     await app.dispatch(refreshEntitlement());
 
     expect(await app.findScheduled('trial')).toBeUndefined();
+  });
+});
+
+describe('without an account', () => {
+  async function launchSignedOut() {
+    const app = await launchWithReminders();
+    await app.dispatch(updateReminder('trial', { time: '18:30' }));
+    await app.dispatch(signOut());
+    return app;
+  }
+
+  test('only the trial reminder survives a sign-out, even on a store error', async () => {
+    const app = await launchWithReminders();
+    await app.devState.setValues({ billingMode: 'offline' });
+
+    await app.dispatch(signOut());
+    await app.dispatch(appForegrounded());
+
+    expect(await app.listScheduledIds()).toEqual(['trial']);
+  });
+
+  test('the trial reminder keeps her chosen time', async () => {
+    const app = await launchSignedOut();
+
+    await app.dispatch(appForegrounded());
+
+    expect(await app.findScheduled('trial')).toMatchObject({
+      timestamp: getTimestamp('2027-02-06', '18:30'),
+    });
+  });
+
+  test('the trial reminder is cancelled with the subscription', async () => {
+    const app = await launchSignedOut();
+    await cancelSubscription(app);
+
+    await app.dispatch(appForegrounded());
+
+    expect(await app.listScheduledIds()).toEqual([]);
+  });
+
+  test('a store response that arrives after a wipe schedules nothing', async () => {
+    const app = await launchSignedOut();
+    const entitlement = await app.services.billing.getEntitlement();
+    jest.spyOn(app.services.billing, 'getEntitlement').mockImplementationOnce(async () => {
+      await app.store.dispatch(clearLocalData());
+      return entitlement;
+    });
+
+    await app.dispatch(appForegrounded());
+
+    expect(await app.listScheduledIds()).toEqual([]);
+  });
+
+  test('nothing is scheduled after the account is deleted', async () => {
+    const app = await launchWithReminders();
+
+    await app.dispatch(deleteAccount());
+    await app.dispatch(appForegrounded());
+
+    expect(await app.listScheduledIds()).toEqual([]);
   });
 });
