@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.small,
   },
   body: { flex: 1 },
-  action: { justifyContent: 'center', marginBottom: -SPACING.md },
+  action: { justifyContent: 'center', marginBottom: -SPACING.md, paddingVertical: SPACING.md },
   actionLabel: { textDecorationLine: 'underline' },
 });
