@@ -1,5 +1,9 @@
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
+
+const photoStore = createStore('midstride-photos', 'photos');
+
 /**
- * A download takes the role of the share sheet.
+ * A download takes the role of the share sheet. Photos are data URIs in IndexedDB.
  * @type {import('services/files').FileService}
  */
 export const browserFiles = {
@@ -10,5 +14,15 @@ export const browserFiles = {
     link.click();
   },
 
-  async deleteAll() {},
+  savePhoto: (id, dataUri) => set(id, dataUri, photoStore),
+  listPhotoIds: () => keys(photoStore),
+  getPhotoSource: async (id) => ({ uri: await get(id, photoStore) }),
+
+  async createPhotoPart(id) {
+    const response = await fetch(await get(id, photoStore));
+    return response.blob();
+  },
+
+  deletePhoto: (id) => del(id, photoStore),
+  deleteAll: () => clear(photoStore),
 };

@@ -1,1 +1,7 @@
-export const PHOTO_ROUTES = [];
+import { PhotoReviewScreen } from './PhotoReviewScreen';
+import { PhotoSourceScreen } from './PhotoSourceScreen';
+
+export const PHOTO_ROUTES = [
+  { name: 'PhotoSource', getComponent: () => PhotoSourceScreen, presentation: 'sheet' },
+  { name: 'PhotoReview', getComponent: () => PhotoReviewScreen, presentation: 'modal' },
+];
