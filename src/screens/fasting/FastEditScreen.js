@@ -1,9 +1,12 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
 import { CardHeader } from 'components/CardHeader';
 import { DatePicker } from 'components/DatePicker';
+import { GradientCard } from 'components/GradientCard';
+import { IconBadge } from 'components/IconBadge';
 import { IconButton } from 'components/IconButton';
 import { Notice } from 'components/Notice';
 import { Screen } from 'components/Screen';
@@ -15,6 +18,7 @@ import { useAsyncAction } from 'hooks/useAsyncAction';
 import { selectCurrentDate } from 'store/app/slice';
 import { correctFastTimes, createFast, deleteFast } from 'store/fasting/thunks';
 import { selectRecord } from 'store/records/selectors';
+import { SPACING } from 'theme/tokens';
 import { describeError } from 'utils/errors';
 import { formatMinutes } from 'utils/format';
 import { useFastForm } from './useFastForm';
@@ -47,6 +51,7 @@ export function FastEditScreen({ navigation, route }) {
   const [initialFast] = useState(storedFast);
   const fast = storedFast ?? initialFast;
   const { start, end, times, minutes, errorMessage } = useFastForm(fast);
+  const isInvalid = Boolean(storedFast && errorMessage);
 
   const { run: saveTimes, error } = useAsyncAction(async () => {
     await dispatch(correctFastTimes(fast, times));
@@ -81,23 +86,29 @@ export function FastEditScreen({ navigation, route }) {
       footer={
         <>
           {error && <Notice tone="danger" message={describeError(error)} />}
-          {errorMessage && storedFast ? (
-            <Notice tone="danger" message={errorMessage} />
-          ) : (
-            <Text variant="bodyStrong" isCentered>
-              {`${formatMinutes(minutes)} ${end.dateTime ? 'in all' : 'so far'}`}
-            </Text>
-          )}
-          <Button
-            label="Save"
-            disabled={Boolean(errorMessage) || !storedFast}
-            onPress={saveTimes}
-          />
+          {isInvalid && <Notice tone="danger" message={errorMessage} />}
+          <Button label="Save" disabled={isInvalid || !storedFast} onPress={saveTimes} />
         </>
       }
     >
+      <GradientCard style={styles.summary}>
+        <IconBadge icon="moon" tone="onGradient" />
+        <View style={styles.summaryText}>
+          <Text variant="secondary" color="onGradient">
+            {end.dateTime ? 'Length of fast' : 'Length so far'}
+          </Text>
+          <Text variant="heading" color="onGradient">
+            {isInvalid ? 'Check the times' : formatMinutes(minutes)}
+          </Text>
+        </View>
+      </GradientCard>
       <DateTimeCard title="Started" field={start} />
       {end.dateTime && <DateTimeCard title="Ended" field={end} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  summaryText: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
 import { Notice } from 'components/Notice';
@@ -12,6 +13,7 @@ import {
 } from 'store/fasting/selectors';
 import { endFast, startFast } from 'store/fasting/thunks';
 import { selectCurrentPlan } from 'store/programme/selectors';
+import { SPACING } from 'theme/tokens';
 import { formatTimeRange } from 'utils/format';
 import { FastList } from './FastList';
 import { useFastingRing } from './useFastingRing';
@@ -35,10 +37,10 @@ export function FastingScreen() {
   return (
     <Sheet title={title} footer={footer}>
       <RingGauge {...ring} trackColor="border" />
-      <Text color="textSecondary" isCentered>
-        Eating window{' '}
+      <View accessible style={styles.window}>
+        <Text color="textSecondary">Eating window</Text>
         <Text variant="bodyStrong">{formatTimeRange(plan.windowStart, getWindowClose(plan))}</Text>
-      </Text>
+      </View>
       {!isFastingEnabled && (
         <Notice message="Because of your health answers, we don’t suggest fasting. These times are only a guide, so eat whenever you need to." />
       )}
@@ -49,3 +51,12 @@ export function FastingScreen() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  window: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { RingTile } from 'components/RingTile';
+import { useLayout } from 'hooks/useLayout';
 import {
   selectOverdueFast,
   selectRunningFast,
@@ -18,12 +19,16 @@ export function FastingTile() {
   const icon = useSelector(selectIcon);
   const overdueFast = useSelector(selectOverdueFast);
   const { title, ring } = useFastingRing();
+  const { isNarrow } = useLayout();
+  // A narrow tile fits '10 h 40', but not '10 h 40 min'.
+  const value = isNarrow ? ring.value.replace(/( h \d+) min$/, '$1') : ring.value;
 
   return (
     <RingTile
       name={overdueFast ? `${title}, a fast needs an end time` : title}
       icon={overdueFast ? 'help' : icon}
       {...ring}
+      value={value}
       onPress={() => navigation.navigate('Fasting')}
     />
   );
