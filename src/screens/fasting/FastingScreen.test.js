@@ -5,6 +5,9 @@ import { renderWithStore } from '../../../dev/testing/renderWithStore';
 import { createTestStore } from '../../../dev/testing/testStore';
 import { FastingScreen } from './FastingScreen';
 
+// Stops the ring's animation from updating state outside `act`.
+jest.useFakeTimers();
+
 test.each([
   ['Meal times', FastingScreen],
   ['Quick log', QuickLogScreen],

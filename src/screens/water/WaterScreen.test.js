@@ -4,6 +4,9 @@ import { renderWithStore } from '../../../dev/testing/renderWithStore';
 import { createTestStore } from '../../../dev/testing/testStore';
 import { WaterScreen } from './WaterScreen';
 
+// Stops the ring's animation from updating state outside `act`.
+jest.useFakeTimers();
+
 test('a fluid limit hides the target', async () => {
   const environment = await createTestStore();
   environment.store.dispatch(
