@@ -82,7 +82,7 @@ test('denied permission schedules nothing until it is granted in Settings', asyn
 test('the lock keeps only the trial reminder, and blocks a tap', async ({ app }) => {
   await launchWithReminders(app);
   await expect(app.getText(FULL_CONFIRMATION)).toBeVisible();
-  const tappedNotification = await findScheduled(app, 'water');
+  const tappedNotification = await findScheduled(app, 'water-0');
 
   await revokeToken(app);
   await app.tap('Close');
@@ -102,8 +102,8 @@ test('a tap on each reminder opens its screen', async ({ app }) => {
     'meal-dinner': getSelectedTab(app).filter({ hasText: 'Food' }),
     'water-0': app.page.getByRole('heading', { name: 'Water', exact: true }),
     trial: getSelectedTab(app).filter({ hasText: 'Account' }),
-    fast: app.page.getByRole('heading', { name: 'Fasting', exact: true }),
-    session: app.getButton(/^Start session/),
+    fast: app.getButton('Start fast'),
+    session: app.page.getByRole('heading', { name: 'What you’ll do' }),
   };
 
   for (const [id, expectedLocator] of Object.entries(expectedLocatorsById)) {
@@ -112,10 +112,18 @@ test('a tap on each reminder opens its screen', async ({ app }) => {
   }
 });
 
-test('the tap that launches the app opens its screen', async ({ app }) => {
-  const tappedNotification = { route: { name: 'Tabs', params: { screen: 'Food' } } };
+test('the tap that launches the app opens a tab', async ({ app }) => {
+  const tappedNotification = { route: { name: 'Tabs', params: { screen: 'Account' } } };
+
+  await app.open({ scenario: 'locked', devValues: { tappedNotification } });
+
+  await expect(getSelectedTab(app)).toHaveAccessibleName('Account');
+});
+
+test('the tap that launches the app opens a sheet', async ({ app }) => {
+  const tappedNotification = { route: { name: 'Water' } };
 
   await app.open({ scenario: 'subscribed', devValues: { tappedNotification } });
 
-  await expect(getSelectedTab(app)).toHaveAccessibleName('Food');
+  await expect(app.page.getByRole('dialog', { name: 'Water' })).toBeVisible();
 });

@@ -30,7 +30,7 @@ test('her answers can be changed while locked', async ({ app }) => {
   await app.tap('Save');
   await app.tap(/^Eating window/);
   await app.tap('Earlier');
-  await expect(app.getText(/From today: 0?9:30–21:30/).first()).toBeVisible();
+  await expect(app.getText('From today: 9:30–21:30').first()).toBeVisible();
   await app.capture('about-you-window');
   await app.tap('Save');
   await app.tap(/^Foods you avoid/);

@@ -46,7 +46,7 @@ export function ScheduleStatus() {
         tone="notice"
         icon="notifications-off-outline"
         title="Notifications are off for Midstride."
-        message="No reminders are set. Allow notifications in Settings and we’ll set the ones you choose here."
+        message="No reminders are set until you allow them in Settings."
         actionLabel="Open Settings"
         onAction={() => Linking.openSettings().catch(showErrorToast)}
       />

@@ -7,6 +7,7 @@ import { purchaseProduct, refreshEntitlement } from 'store/billing/thunks';
 import { updateProgramme } from 'store/programme/thunks';
 import { selectAllRecords } from 'store/records/selectors';
 import { saveRecord } from 'store/records/thunks';
+import { confirmReview } from 'store/reviews/thunks';
 import { getTimestamp } from 'utils/dates';
 import { createTestStore } from '../../../dev/testing/testStore';
 import { startReminderListeners } from './listeners';
@@ -18,9 +19,9 @@ import {
 } from './slice';
 import { enableReminders, updateReminder } from './thunks';
 
-/** Launches a subscriber whose trial ends on 8 February. `dispatch` waits for the listeners. */
-async function launchApp(devValues) {
-  const environment = await createTestStore({ listeners: [startReminderListeners], devValues });
+/** The default scenario's trial ends on 8 February. `dispatch` waits for the listeners. */
+async function launchApp(options) {
+  const environment = await createTestStore({ listeners: [startReminderListeners], ...options });
   const listScheduled = () => environment.services.notifications.listScheduled('reminders');
   await flushPromises();
 
@@ -36,8 +37,8 @@ async function launchApp(devValues) {
   };
 }
 
-async function launchWithReminders(devValues) {
-  const app = await launchApp(devValues);
+async function launchWithReminders(options) {
+  const app = await launchApp(options);
   await app.dispatch(enableReminders());
   return app;
 }
@@ -81,13 +82,13 @@ describe('permission', () => {
   });
 
   test('when denied, nothing is scheduled', async () => {
-    const app = await launchWithReminders({ notificationPermission: 'denied' });
+    const app = await launchWithReminders({ devValues: { notificationPermission: 'denied' } });
 
     expect(await app.listScheduledIds()).toEqual([]);
   });
 
   test('stays denied when Android would allow a second prompt', async () => {
-    const app = await launchWithReminders({ notificationPermission: 'denied' });
+    const app = await launchWithReminders({ devValues: { notificationPermission: 'denied' } });
     jest.spyOn(app.services.notifications, 'getPermission').mockResolvedValue('undetermined');
 
     await app.dispatch(appForegrounded());
@@ -96,7 +97,7 @@ describe('permission', () => {
   });
 
   test('when granted in Settings, the next foreground schedules the reminders', async () => {
-    const app = await launchWithReminders({ notificationPermission: 'denied' });
+    const app = await launchWithReminders({ devValues: { notificationPermission: 'denied' } });
     await app.devState.setValues({ notificationPermission: 'granted' });
 
     await app.dispatch(appForegrounded());
@@ -135,10 +136,10 @@ describe('daily reminders', () => {
   });
 
   test('a confirmed review moves the dinner reminder', async () => {
-    const app = await launchWithReminders();
+    const app = await launchWithReminders({ scenario: 'week-6' });
     expect(await app.findScheduled('meal-dinner')).toMatchObject({ time: '19:00' });
 
-    await app.dispatch(updateProgramme({ planChanges: { reviewCount: 1 } }));
+    await app.dispatch(confirmReview({ week: 6 }));
 
     expect(await app.findScheduled('meal-dinner')).toMatchObject({ time: '18:00' });
   });
