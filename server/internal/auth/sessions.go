@@ -51,7 +51,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	}
 
 	session := Session{ID: sessionID}
-	err = s.db.WithContext(ctx).Raw(SessionQuery, sessionID).Row().Scan(&session.UserID)
+	err = s.db.WithContext(ctx).Raw(SessionQuery, sessionID.String()).Row().Scan(&session.UserID)
 	if errors.Is(err, sql.ErrNoRows) {
 		return Session{}, ErrUnauthorized
 	}

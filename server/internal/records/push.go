@@ -31,9 +31,13 @@ func (s *Store) pushChanges(ctx context.Context, userID uuid.UUID, changes []Rec
 	}
 
 	changes = mergeDuplicates(changes)
+	ctx, cancel := context.WithTimeout(ctx, s.db.DefaultContextTimeout)
+	defer cancel()
+
+	// Raw would rebuild this long statement byte by byte on every push.
 	var result pushResult
-	err := s.db.WithContext(ctx).Raw(PushQuery,
-		userID,
+	err := s.db.ConnPool.QueryRowContext(ctx, PushQuery,
+		userID.String(),
 		getColumn(changes, func(r Record) string { return r.Collection }),
 		getColumn(changes, func(r Record) string { return r.ID }),
 		getColumn(changes, func(r Record) int64 { return r.UpdatedAt }),
@@ -44,7 +48,7 @@ func (s *Store) pushChanges(ctx context.Context, userID uuid.UUID, changes []Rec
 		getColumn(changes, func(r Record) string { return r.PhotoID }),
 		LogCollections,
 		MaxRecordCount,
-	).Row().Scan(&result.previousRevision, &result.revision, &result.writtenCount)
+	).Scan(&result.previousRevision, &result.revision, &result.writtenCount)
 	if err != nil {
 		return pushResult{}, fmt.Errorf("push %d changes: %w", len(changes), translateNoRows(err))
 	}
