@@ -29,6 +29,10 @@ export function showErrorToast(error) {
   showToast(describeError(error));
 }
 
+export function hideToast() {
+  ToastMessage.hide();
+}
+
 function Toast({ message, actionLabel, onAction }) {
   const styles = useStyles();
   const [isActionEnabled, setIsActionEnabled] = useState(false);
@@ -39,7 +43,7 @@ function Toast({ message, actionLabel, onAction }) {
   }, []);
 
   function handleAction() {
-    ToastMessage.hide();
+    hideToast();
     onAction();
   }
 
