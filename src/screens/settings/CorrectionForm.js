@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from 'components/Button';
-import { DiscardGuard } from 'components/DiscardGuard';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { ScreenTitle } from 'components/ScreenTitle';
+import { useFormExit } from 'hooks/useFormExit';
 import { applyCorrection, submitCorrection } from 'store/settings/corrections';
 import { SafeguardExplanation } from './SafeguardExplanation';
 import { TargetChangeDialog } from './TargetChangeDialog';
@@ -28,20 +28,18 @@ export function CorrectionForm({
   const navigation = useNavigation();
   // `editing`, or a result of `submitCorrection`.
   const [status, setStatus] = useState('editing');
-
-  // Leaving waits for the render that disables DiscardGuard.
-  useEffect(() => {
-    if (status === 'applied') navigation.goBack();
-  }, [navigation, status]);
+  const { finishForm, discardDialog } = useFormExit(isDirty && status !== 'safeguardApplied');
 
   function saveCorrection() {
     Keyboard.dismiss();
-    setStatus(dispatch(submitCorrection(correction)));
+    const result = dispatch(submitCorrection(correction));
+    setStatus(result);
+    if (result === 'applied') finishForm(() => AccessibilityInfo.announceForAccessibility('Saved'));
   }
 
   function confirmCorrection() {
-    dispatch(applyCorrection(correction));
     setStatus('applied');
+    finishForm(() => dispatch(applyCorrection(correction)));
   }
 
   if (status === 'safeguardApplied') return <SafeguardExplanation onDone={navigation.goBack} />;
@@ -55,7 +53,7 @@ export function CorrectionForm({
     >
       <ScreenTitle title={title} subtitle={subtitle} />
       {children}
-      <DiscardGuard hasUnsavedChanges={isDirty && status !== 'applied'} />
+      {discardDialog}
       {status === 'confirmationRequired' && (
         <TargetChangeDialog
           correction={correction}
