@@ -1,9 +1,8 @@
-import { createHealthSample } from 'domain/healthSamples';
 import { createPlan } from 'domain/plans';
+import { saveManualSample } from 'store/health/manualSamples';
 import { selectLatestWeightKg } from 'store/health/selectors';
 import { selectCurrentPlan, selectPlans, selectProfile } from 'store/programme/selectors';
 import { updateProgramme } from 'store/programme/thunks';
-import { saveRecord } from 'store/records/thunks';
 import { getLocalDate } from 'utils/dates';
 
 /**
@@ -33,13 +32,7 @@ export const applyCorrection =
     const weightKg = correction.planChanges?.weightKg;
     if (weightKg !== undefined && weightKg !== selectKnownWeightKg(getState())) {
       const date = getLocalDate(clock.now());
-      const sample = createHealthSample({
-        date,
-        type: 'weight',
-        source: 'manual',
-        value: weightKg,
-      });
-      dispatch(saveRecord('healthSamples', sample));
+      dispatch(saveManualSample({ type: 'weight', date, value: weightKg }));
     }
     dispatch(updateProgramme(correction));
   };
