@@ -70,3 +70,39 @@ test('Health data follows the store’s condition on each return to the app', as
     await app.capture(`health-${healthMode}`);
   }
 });
+
+test('a mistyped low weight lifts the deficit, and correcting it restores the target', async ({
+  app,
+}) => {
+  await app.open({ scenario: 'subscribed' });
+  await app.tap('Quick log');
+  await app.tap('Weight');
+  await app.fillField('Weight in kilograms', '46,5');
+  await app.capture('health-weight-entry');
+  await app.tap('Save');
+  await expect(app.getText('Your daily target is now 1,480 kcal.')).toBeVisible();
+  await app.capture('health-low-weight');
+
+  await app.tap('Correct that weight');
+  await app.fillField('Weight in kilograms', '64.5');
+  await app.tap('Save');
+
+  await expect(app.getText('your daily target is 1,600 kcal again.')).toBeVisible();
+});
+
+test('a weight in stones is saved for an earlier day', async ({ app }) => {
+  await app.open({ scenario: 'first-day' });
+  await app.tap('Quick log');
+  await app.tap('Weight');
+  await app.fillField('Weight in stones', '10');
+  await app.fillField('Weight in pounds', '7');
+  await app.tap('Previous day');
+  await app.capture('health-weight-stones');
+
+  await app.getButton('Save').dblclick();
+
+  await expect(app.getText('10 st 7 lb saved.')).toBeVisible();
+  await expect
+    .poll(() => app.readRecords('healthSamples'))
+    .toMatchObject([{ date: '2027-01-07', value: 66.678078 }]);
+});

@@ -16,6 +16,7 @@ import {
   selectIsHealthImportEnabled,
 } from 'store/health/slice';
 import { LiveStepsNotice } from './LiveStepsNotice';
+import { SampleTypeRow } from './SampleTypeRow';
 import { useHealthStatus } from './useHealthStatus';
 
 export function HealthDataScreen({ navigation }) {
@@ -44,7 +45,12 @@ export function HealthDataScreen({ navigation }) {
           )}
           {settingsLabel !== undefined && <Button label={settingsLabel} onPress={openSettings} />}
           {isImportEnabled && (
-            <Button variant="text" label="Stop importing" onPress={stopImporting} />
+            <Button
+              variant="text"
+              label="Stop importing"
+              disabled={connection.isPending}
+              onPress={stopImporting}
+            />
           )}
         </>
       }
@@ -60,15 +66,15 @@ export function HealthDataScreen({ navigation }) {
       )}
       {status !== 'unavailable' && (
         <ListGroup>
-          <ListRow
+          <SampleTypeRow
+            type="steps"
             icon="footsteps-outline"
-            title="Steps"
-            description="Your daily total, for Today and Progress"
+            purpose="Your daily total, for Today and Progress"
           />
-          <ListRow
+          <SampleTypeRow
+            type="weight"
             icon="scale-outline"
-            title="Weight"
-            description="For your trend and your phase reviews"
+            purpose="For your trend and your phase reviews"
           />
           <ListRow
             icon="shield-checkmark-outline"

@@ -81,7 +81,6 @@ function SampleEntrySheet({ type, label, unit, formatValue, requestedDate }) {
         </>
       }
     >
-      <DatePicker date={date} currentDate={currentDate} onChange={setChosenDate} />
       <QuantityField
         control={control}
         name="texts"
@@ -103,6 +102,8 @@ function SampleEntrySheet({ type, label, unit, formatValue, requestedDate }) {
         />
       )}
       {submission.error && <Notice tone="danger" message={describeError(submission.error)} />}
+      {/* Below the notices, so that its buttons do not move as the sheet's height changes. */}
+      <DatePicker date={date} currentDate={currentDate} onChange={setChosenDate} />
       {isDiscardRequested && !isFinished && (
         <Dialog
           title="Leave without saving?"

@@ -10,8 +10,8 @@ function describeStatuses({ name, settingsInstructions }, permissions) {
     disconnected: {
       icon: 'heart',
       summary: 'Not connected',
-      title: `Connect ${name}`,
-      message: 'Your steps and weight fill in by themselves, with nothing to type.',
+      title: 'Bring in steps and weight',
+      message: `Share them from ${name} and they fill in by themselves, with nothing to type.`,
     },
     connected: {
       icon: 'checkmark',
@@ -28,7 +28,7 @@ function describeStatuses({ name, settingsInstructions }, permissions) {
       settingsLabel: 'Connect in Settings',
     },
     denied: {
-      icon: 'heart-dislike-outline',
+      icon: 'lock-closed-outline',
       tone: 'notice',
       summary: 'Not allowed',
       title: 'We can’t see your steps or weight',

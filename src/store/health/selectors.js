@@ -1,6 +1,7 @@
-import { createHealthSample } from 'domain/healthSamples';
+import { createHealthSample, INITIAL_IMPORT_DAY_COUNT } from 'domain/healthSamples';
 import { selectCurrentDate } from 'store/app/slice';
-import { selectLatestRecord, selectRecord } from 'store/records/selectors';
+import { selectLatestRecord, selectRecord, selectRecordsInRange } from 'store/records/selectors';
+import { addDays } from 'utils/dates';
 import { selectLiveStepCount } from './pedometerSlice';
 
 /** Returns the sample of one `source`, or undefined. */
@@ -24,6 +25,15 @@ export function selectLatestWeightSample(state) {
 /** Returns the most recent weight in kilograms, or null. */
 export function selectLatestWeightKg(state) {
   return selectLatestWeightSample(state)?.value ?? null;
+}
+
+/** Returns the date of the latest imported sample of the last month, or undefined. */
+export function selectLatestImportDate(state, type) {
+  const endDate = selectCurrentDate(state);
+  const startDate = addDays(endDate, -INITIAL_IMPORT_DAY_COUNT);
+  return selectRecordsInRange(state, 'healthSamples', startDate, endDate).findLast(
+    (sample) => sample.type === type && sample.source === 'healthStore',
+  )?.date;
 }
 
 export function selectStepBaseline(state, date) {
