@@ -11,6 +11,27 @@ async function openHealthData(app, devValues) {
   await app.tap(/^Health data/);
 }
 
+test('acceptance 11: with health permission denied, Progress offers manual weight and Settings', async ({
+  app,
+}) => {
+  await app.open({ scenario: 'one-week', devValues: { healthMode: 'denied' } });
+  await app.openTab('Progress');
+  await app.tap('Connect');
+  await app.tap('Continue');
+  await app.tap('Back');
+
+  await app.tap('Connect in Settings');
+  expect(await app.getDevValues()).toMatchObject({ wereHealthSettingsOpened: true });
+  await app.capture('health-progress-denied');
+
+  await app.tap('Add weight');
+  await app.fillField('Weight in kilograms', '65,8');
+  await app.tap('Save');
+  await expect
+    .poll(() => app.readRecords('healthSamples'))
+    .toContainEqual(expect.objectContaining({ date: '2027-01-08', source: 'manual', value: 65.8 }));
+});
+
 test('connecting imports steps, and the pedometer adds to them', async ({ app }) => {
   await openHealthData(app, { healthValuesByDate: HEALTH_VALUES_BY_DATE });
   await app.capture('health-explanation');
@@ -27,6 +48,19 @@ test('connecting imports steps, and the pedometer adds to them', async ({ app })
   await app.tap('Close');
 
   await expect(app.getButton('Steps: 2,200 steps')).toBeVisible();
+});
+
+test('after Stop importing, a new total is not imported', async ({ app }) => {
+  await openHealthData(app, { healthValuesByDate: HEALTH_VALUES_BY_DATE });
+  await app.tap('Continue');
+  await app.tap('Stop importing');
+
+  await app.setDevValues({ healthValuesByDate: { '2027-01-08': { steps: 5000 } } });
+  await app.returnAt('2027-01-08T12:00');
+  await app.tap('Back');
+
+  await expect(app.getText('Not connected')).toBeVisible();
+  await expect(app.getText('2,140')).toBeVisible();
 });
 
 test('manual steps are validated, saved, deleted and restored', async ({ app }) => {

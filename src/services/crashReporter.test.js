@@ -1,6 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 import { logMeal } from 'store/food/mealLogs';
 import { saveManualSample } from 'store/health/manualSamples';
+import { approveDraft, capturePhoto, estimateDraft } from 'store/photos/thunks';
 import { recordsChanged } from 'store/records/slice';
 import { ServiceError } from 'utils/errors';
 import { createTestStore, launchStore, TEST_DATE } from '../../dev/testing/testStore';
@@ -14,6 +15,9 @@ const PHOTO_URI = 'file:///photos/birthday-cake.jpg';
 // The real SDK runs. Its transport ends in this mock, so no request leaves the process.
 const fetchMock = jest.fn();
 global.fetch = fetchMock;
+
+// The SDK calls the previous handler, and React Native's default rethrows the error.
+global.ErrorUtils.setGlobalHandler(() => {});
 
 beforeEach(() => {
   fetchMock.mockReset().mockResolvedValue({ status: 200, headers: new Map() });
@@ -30,6 +34,15 @@ async function readEvent() {
   expect(envelopes).toHaveLength(1);
   return JSON.parse(envelopes[0].split('\n').at(-1));
 }
+
+const logPhotoMeal =
+  (estimate) =>
+  async (dispatch, _getState, { api }) => {
+    api.estimateMeal.mockResolvedValue(estimate);
+    const draftId = await dispatch(capturePhoto({ source: 'camera' }));
+    await dispatch(estimateDraft(draftId));
+    await dispatch(approveDraft(draftId, estimate.items));
+  };
 
 test('without a DSN the SDK is not initialised', () => {
   const client = Sentry.getClient();
@@ -75,11 +88,9 @@ describe('with a DSN', () => {
     },
     {
       kind: 'photo',
-      action: logMeal({
-        source: 'photo',
-        name: 'Victoria sponge',
+      action: logPhotoMeal({
         photoId: 'c0ffee00-photo-id',
-        items: [{ name: 'Victoria sponge', grams: 95.1357, kcal: 388.9753 }],
+        items: [{ name: 'Victoria sponge', grams: 95.1357, kcal: 388.9753, confidence: 0.9 }],
       }),
       values: ['Victoria sponge', 'c0ffee00-photo-id', '95.1357', '388.9753'],
     },
@@ -109,13 +120,22 @@ describe('with a DSN', () => {
     expect(await readEnvelopes()).toEqual([expect.not.stringContaining('birthday-cake')]);
   });
 
-  test('an event keeps the error’s type, code and innermost frame', async () => {
+  test('an event keeps the error’s type, code and stack', async () => {
     crashReporter.reportError(Object.assign(new RangeError('failure'), { code: 'IO_EXCEPTION' }));
 
     const [exception] = (await readEvent()).exception.values;
 
     expect(exception).toMatchObject({ type: 'RangeError', value: 'code IO_EXCEPTION' });
     expect(exception.stacktrace.frames.at(-1).lineno).toEqual(expect.any(Number));
+  });
+
+  test('an uncaught error is sent without its message', async () => {
+    await global.ErrorUtils.getGlobalHandler()(new TypeError('Kedgeree'), true);
+
+    expect(await readEvent()).toMatchObject({
+      level: 'fatal',
+      exception: { values: [{ value: 'message redacted', mechanism: { handled: false } }] },
+    });
   });
 
   test('an allowed phrase is sent without the rest of its message', async () => {

@@ -1,16 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
 import { DatePicker } from 'components/DatePicker';
-import { Dialog } from 'components/Dialog';
 import { Notice } from 'components/Notice';
 import { QuantityField } from 'components/QuantityField';
 import { Sheet } from 'components/Sheet';
 import { showToast } from 'components/Toast';
 import { useServices } from 'context/ServicesContext';
 import { useAsyncAction } from 'hooks/useAsyncAction';
+import { useFormExit } from 'hooks/useFormExit';
 import { useUnits } from 'hooks/useUnits';
 import { selectCurrentDate } from 'store/app/slice';
 import { deleteManualSample, saveManualSample, undoManualChange } from 'store/health/manualSamples';
@@ -25,7 +25,7 @@ import { formatWeight, getQuantityTexts, parseQuantity } from 'utils/units';
  */
 function SampleEntrySheet({ type, label, unit, formatValue, requestedDate }) {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const isOpen = useIsFocused();
   const { health } = useServices();
   const currentDate = useSelector(selectCurrentDate);
   const [chosenDate, setChosenDate] = useState(requestedDate);
@@ -38,18 +38,13 @@ function SampleEntrySheet({ type, label, unit, formatValue, requestedDate }) {
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { texts: getQuantityTexts(editedSample?.value ?? null, unit) },
   });
-  const [isFinished, setIsFinished] = useState(false);
-  const [isDiscardRequested, setIsDiscardRequested] = useState(false);
-  usePreventRemove(formState.isDirty && !isFinished, () => setIsDiscardRequested(true));
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+  const { finishForm, discardDialog } = useFormExit(formState.isDirty);
 
   const submission = useAsyncAction(async (action, message) => {
-    if (isFinished) return;
+    if (!isOpen) return;
     const change = await dispatch(action);
-    showToast(message, { actionLabel: 'Undo', onAction: () => dispatch(undoManualChange(change)) });
-    setIsFinished(true);
+    const undoChange = () => dispatch(undoManualChange(change));
+    finishForm(() => showToast(message, { actionLabel: 'Undo', onAction: undoChange }));
   });
 
   const saveSample = handleSubmit(({ texts }) => {
@@ -68,7 +63,8 @@ function SampleEntrySheet({ type, label, unit, formatValue, requestedDate }) {
       `${formatValue(deletableSample.value)} deleted.`,
     );
 
-  const isIdle = !submission.isPending && !isFinished;
+  // The saved entry must not appear in the notice while the sheet closes.
+  const isIdle = isOpen && !submission.isPending;
   const isReplacing = isIdle && dailySample !== undefined && dailySample.id !== editedSample?.id;
 
   return (
@@ -104,16 +100,7 @@ function SampleEntrySheet({ type, label, unit, formatValue, requestedDate }) {
       {submission.error && <Notice tone="danger" message={describeError(submission.error)} />}
       {/* Below the notices, so that its buttons do not move as the sheet's height changes. */}
       <DatePicker date={date} currentDate={currentDate} onChange={setChosenDate} />
-      {isDiscardRequested && !isFinished && (
-        <Dialog
-          title="Leave without saving?"
-          message="The number you typed won’t be kept."
-          dismissLabel="Keep editing"
-          onDismiss={() => setIsDiscardRequested(false)}
-        >
-          <Button variant="danger" label="Discard" onPress={() => setIsFinished(true)} />
-        </Dialog>
-      )}
+      {discardDialog}
     </Sheet>
   );
 }

@@ -10,7 +10,11 @@ import { selectHasProgramme, selectPlans } from 'store/programme/selectors';
 import { refreshHealthData } from './healthImport';
 import { checkPedometerPermission, subscribeToLiveSteps } from './liveSteps';
 import { selectPedometerPermission } from './pedometerSlice';
-import { reconcileSafeguard, selectCanReconcileSafeguard } from './weightSafeguard';
+import {
+  observeSafeguardRevision,
+  reconcileSafeguard,
+  selectCanReconcileSafeguard,
+} from './weightSafeguard';
 
 // Leaves the JavaScript thread to the first screen.
 const LAUNCH_REFRESH_DELAY_MS = 500;
@@ -50,6 +54,13 @@ export function startHealthListeners(startListening) {
       unsubscribeFromSteps = selectShouldCountSteps(getState())
         ? dispatch(subscribeToLiveSteps())
         : null;
+    },
+  });
+
+  startListening({
+    predicate: hasChanged(selectPlans),
+    effect(_action, { dispatch, getOriginalState }) {
+      dispatch(observeSafeguardRevision(selectPlans(getOriginalState()).at(-1)));
     },
   });
 

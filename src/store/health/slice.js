@@ -44,6 +44,9 @@ export const healthSlice = createSlice({
       state.safeguardRevision = revision;
       state.safeguardAnnouncement = revision ? 'applied' : 'reverted';
     },
+    safeguardRevisionObserved(state, { payload: revision }) {
+      state.safeguardRevision = revision;
+    },
     safeguardAcknowledged(state) {
       state.safeguardAnnouncement = null;
     },
@@ -75,6 +78,7 @@ export const {
   healthImportCompleted,
   healthImportFailed,
   safeguardRevisionChanged,
+  safeguardRevisionObserved,
   safeguardAcknowledged,
 } = healthSlice.actions;
 export const {

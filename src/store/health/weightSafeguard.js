@@ -5,7 +5,11 @@ import { selectIsHistoryLoaded } from 'store/persistence/slice';
 import { selectPlans, selectProfile } from 'store/programme/selectors';
 import { updateProgramme } from 'store/programme/thunks';
 import { selectDailySample, selectLatestWeightSample } from './selectors';
-import { safeguardRevisionChanged, selectSafeguardRevision } from './slice';
+import {
+  safeguardRevisionChanged,
+  safeguardRevisionObserved,
+  selectSafeguardRevision,
+} from './slice';
 
 /** History must be in memory, because a weight in an unloaded partition would look deleted. */
 export function selectCanReconcileSafeguard(state) {
@@ -32,4 +36,20 @@ export const reconcileSafeguard = () => (dispatch, getState) => {
   if (change.revision) dispatch(safeguardRevisionChanged(change.revision));
   dispatch(updateProgramme({ planChanges: { weightKg: change.weightKg } }));
   if (!change.revision) dispatch(safeguardRevisionChanged(null));
+};
+
+/**
+ * Remembers `previousPlan`'s weight when a low weight has reached the plan from Account or from
+ * another phone, so that correcting that weight here also restores the plan.
+ */
+export const observeSafeguardRevision = (previousPlan) => (dispatch, getState) => {
+  const plan = selectPlans(getState()).at(-1);
+  if (previousPlan?.safeguard !== null || plan?.safeguard !== 'lowBmi') return;
+
+  const { weightKg } = plan;
+  const previousWeightKg = previousPlan.weightKg;
+  const sample = selectLatestWeightSample(getState());
+  if (previousWeightKg !== null && previousWeightKg !== weightKg && sample?.value === weightKg) {
+    dispatch(safeguardRevisionObserved({ date: sample.date, weightKg, previousWeightKg }));
+  }
 };

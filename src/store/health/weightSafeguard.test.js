@@ -1,6 +1,7 @@
 import { refreshEntitlement } from 'store/billing/thunks';
 import { selectCurrentPlan } from 'store/programme/selectors';
 import { updateProgramme } from 'store/programme/thunks';
+import { applyCorrection } from 'store/settings/corrections';
 import { getTimestamp } from 'utils/dates';
 import {
   createTestStore,
@@ -92,6 +93,14 @@ test('a plan that has a health safeguard keeps its weight', async () => {
   expect(getPlan().weightKg).toBe(66.5);
 });
 
+test('deleting a low weight that was entered in Account restores the plan', async () => {
+  await dispatchAndSettle(applyCorrection({ planChanges: { weightKg: LOW_WEIGHT_KG } }));
+
+  await deleteLatestWeight();
+
+  expect(getPlan()).toMatchObject({ safeguard: null, weightKg: 66.5 });
+});
+
 describe('after a low weight', () => {
   beforeEach(() => saveWeight(LOW_WEIGHT_KG));
 
@@ -132,8 +141,7 @@ describe('after a low weight', () => {
   });
 
   test('a plan weight that she has since confirmed is not reverted', async () => {
-    store.dispatch(saveManualSample({ type: 'weight', date: TEST_DATE, value: 60 }));
-    await dispatchAndSettle(updateProgramme({ planChanges: { weightKg: 60 } }));
+    await dispatchAndSettle(applyCorrection({ planChanges: { weightKg: 60 } }));
 
     expect(getPlan()).toMatchObject({ safeguard: null, weightKg: 60 });
   });
