@@ -69,3 +69,17 @@ test('Undo restores a deleted fast', async ({ app }) => {
 
   await expect(app.getButton('End fast')).toBeVisible();
 });
+
+test('the snack and the next meal time a fast across a clock change', async ({ app }) => {
+  await app.open({ scenario: 'subscribed', time: '2027-03-27T19:00' });
+  await app.openTab('Food');
+  await app.returnAt('2027-03-27T20:00');
+  await app.tap('Mark snack eaten');
+
+  await app.returnAt('2027-03-28T08:00');
+  await app.tap('Mark first meal eaten');
+
+  await app.openTab('Today');
+  await app.tap(/^Fasting:/);
+  await expect(app.getText('Fasted for 11 h', { exact: true })).toBeVisible();
+});

@@ -55,6 +55,7 @@ test('acceptance 8: approving edited grams raises the day total by the edited kc
   await app.capture('photo-review');
   await app.getButton('Approve').dblclick();
 
+  await app.openTab('Food');
   await expect(app.getText('510 of 1,600 kcal')).toBeVisible();
   await expect
     .poll(() => app.readRecords('mealLogs'))
@@ -102,6 +103,45 @@ test('Discard deletes the draft after a confirmation', async ({ app }) => {
 
   await expect(app.getText('0 of 1,600 kcal', { exact: true })).toBeVisible();
   await expect(app.getText('Not counted yet')).toBeHidden();
+});
+
+test('Enter manually keeps the draft until a food is added', async ({ app }) => {
+  await app.page.route(ESTIMATE_URL, (route) => route.abort());
+  await openPhotoSource(app);
+  await app.tap('Take photo');
+  await app.tap('Enter manually');
+  await app.tap('Back');
+  await expect(app.getText('Saved as a draft')).toBeVisible();
+
+  await app.tap('Enter manually');
+  await app.fillField('Search foods and drinks', 'banana');
+  await app.tap(/^Banana \d/);
+  await app.tap('Add');
+  await app.tap('Done');
+
+  await expect(app.getButton('Quick log')).toBeVisible();
+  await expect(app.getText('Not counted yet')).toBeHidden();
+});
+
+test('a logged meal shows its uploaded photo, or nothing if that fails to load', async ({
+  app,
+}) => {
+  const photo = app.page.getByRole('img', { name: 'Your meal photo' });
+  await openPhotoSource(app);
+  await app.tap('Take photo');
+  await app.tap('Approve');
+
+  await app.tap(/^Grilled salmon/);
+  await expect(photo).toHaveJSProperty('naturalWidth', 1024);
+  await app.capture('photo-logged-meal');
+  await app.tap('Back');
+  await app.page.route('**/me/photos/*', (route) => route.abort());
+  const failurePromise = app.page.waitForEvent('requestfailed');
+  await app.tap(/^Grilled salmon/);
+  await failurePromise;
+
+  await expect(photo).toBeHidden();
+  await app.capture('photo-logged-meal-offline');
 });
 
 const UNUSABLE_RESPONSES = [

@@ -21,3 +21,16 @@ test('Start fast starts a fast and shows it', async ({ app }) => {
 
   await expect(app.getButton(/^Fasting for/)).toBeVisible();
 });
+
+test('Weight, Steps and Search food each open their screen', async ({ app }) => {
+  for (const name of ['Weight', 'Steps']) {
+    await app.tap(name);
+    await expect(app.page.getByRole('dialog', { name })).toBeVisible();
+    await app.tap('Close');
+    await app.tap('Quick log');
+  }
+
+  await app.tap('Search food');
+
+  await expect(app.page.getByRole('heading', { name: 'Add food' })).toBeVisible();
+});

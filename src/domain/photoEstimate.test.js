@@ -1,4 +1,4 @@
-import { createMealItems, createMealName, isEstimateUsable } from './photoEstimate';
+import { createMealItems, isEstimateUsable } from './photoEstimate';
 
 test.each([
   [[], false],
@@ -15,12 +15,4 @@ test('createMealItems capitalises the name and drops the confidence', () => {
   const items = createMealItems([{ name: 'rice', grams: 150, kcal: 195, confidence: 0.8 }]);
 
   expect(items).toEqual([{ name: 'Rice', grams: 150, kcal: 195 }]);
-});
-
-test.each([
-  [['Rice'], 'Rice'],
-  [['Rice', 'Dal'], 'Rice and Dal'],
-  [['Rice', 'Dal', 'Naan', 'Raita'], 'Rice, Dal and 2 more'],
-])('createMealName of %j returns "%s"', (names, expectedName) => {
-  expect(createMealName(names.map((name) => ({ name })))).toBe(expectedName);
 });

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
@@ -15,6 +14,7 @@ import { Text } from 'components/Text';
 import { TimePicker } from 'components/TimePicker';
 import { showToast } from 'components/Toast';
 import { useAsyncAction } from 'hooks/useAsyncAction';
+import { useCloseWhenDeleted } from 'hooks/useCloseWhenDeleted';
 import { selectCurrentDate } from 'store/app/slice';
 import { correctFastTimes, createFast, deleteFast } from 'store/fasting/thunks';
 import { selectRecord } from 'store/records/selectors';
@@ -47,9 +47,7 @@ function DateTimeCard({ title, field: { dateTime, onChange } }) {
 export function FastEditScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const storedFast = useSelector((state) => selectRecord(state, 'fastLogs', route.params));
-  // The record is absent while the screen closes, or after another phone deletes it.
-  const [initialFast] = useState(storedFast);
-  const fast = storedFast ?? initialFast;
+  const fast = useCloseWhenDeleted(storedFast);
   const { start, end, times, minutes, errorMessage } = useFastForm(fast);
   const isInvalid = Boolean(storedFast && errorMessage);
 
@@ -63,10 +61,6 @@ export function FastEditScreen({ navigation, route }) {
     showToast('Fast deleted.', { actionLabel: 'Undo', onAction: () => dispatch(createFast(fast)) });
   }
 
-  useEffect(() => {
-    if (!storedFast && navigation.isFocused()) navigation.goBack();
-  }, [navigation, storedFast]);
-
   return (
     <Screen
       header={
@@ -78,6 +72,7 @@ export function FastEditScreen({ navigation, route }) {
               icon="trash-outline"
               label="Delete fast"
               color="danger"
+              backgroundColor="dangerTint"
               onPress={removeFast}
             />
           }

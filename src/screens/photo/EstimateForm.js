@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +20,6 @@ import { DraftPhoto } from './Photo';
 /** The step of Photo Review with editable items. Every edit is stored in the draft. */
 export function EstimateForm({ draft, header, onDiscard }) {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const form = useForm({
     defaultValues: { items: draft.itemValues ?? createItemValues(draft.estimate.items) },
   });
@@ -37,11 +35,9 @@ export function EstimateForm({ draft, header, onDiscard }) {
   );
 
   async function approveItems(values) {
-    if (!navigation.isFocused()) return;
     const items = parseItemValues(values.items);
     await dispatch(approveDraft(draft.id, items));
     showToast(`Meal logged: ${formatNumber(sumItemKcal(items))} kcal.`);
-    if (navigation.isFocused()) navigation.goBack();
   }
   const { run: submitForm, isPending, error } = useAsyncAction(handleSubmit(approveItems));
 

@@ -9,8 +9,7 @@ import { Skeleton } from 'components/Skeleton';
 import { Text } from 'components/Text';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 import { useAsyncAction } from 'hooks/useAsyncAction';
-import { selectIsOnline, selectNow } from 'store/app/slice';
-import { manualEntryOpened } from 'store/photos/slice';
+import { selectIsOnline } from 'store/app/slice';
 import { deleteDraft, estimateDraft } from 'store/photos/thunks';
 import { describeError } from 'utils/errors';
 import { DraftPhoto } from './Photo';
@@ -31,12 +30,10 @@ const MANUAL_ENTRY_NOTICES = {
 };
 
 /** The step of Photo Review before there is an estimate. It uploads the photo when it mounts. */
-export function EstimateRequest({ draft, header, onDiscard }) {
+export function EstimateRequest({ draft, header }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const now = useSelector(selectNow);
   const isOnline = useSelector(selectIsOnline);
-  const openFoodSearch = (notice) => navigation.replace('FoodSearch', { date: draft.date, notice });
 
   const { run: requestEstimate, error } = useAsyncAction(async () => {
     try {
@@ -44,7 +41,7 @@ export function EstimateRequest({ draft, header, onDiscard }) {
     } catch (estimateError) {
       const notice = MANUAL_ENTRY_NOTICES[estimateError.code];
       if (!notice || !navigation.isFocused()) throw estimateError;
-      openFoodSearch(notice);
+      navigation.replace('FoodSearch', { date: draft.date, notice });
       await dispatch(deleteDraft(draft.id));
     }
   });
@@ -57,9 +54,7 @@ export function EstimateRequest({ draft, header, onDiscard }) {
   useAnnouncement(title);
 
   function enterManually() {
-    if (!navigation.isFocused()) return;
-    dispatch(manualEntryOpened({ draftId: draft.id, openedAt: now }));
-    openFoodSearch(DRAFT_KEPT_NOTICE);
+    navigation.navigate('FoodSearch', { date: draft.date, notice: DRAFT_KEPT_NOTICE });
   }
 
   return (
@@ -84,7 +79,6 @@ export function EstimateRequest({ draft, header, onDiscard }) {
           <Text color="textSecondary">
             No calories are counted yet. Your photo will wait on the Food tab.
           </Text>
-          <Button variant="text" icon="trash-outline" label="Discard" onPress={onDiscard} />
         </>
       ) : (
         <>

@@ -7,7 +7,6 @@ import { Photo } from './Photo';
 export function MealLogPhoto({ photoId }) {
   const { api } = useServices();
   const isOnline = useSelector(selectIsOnline);
-  if (!photoId) return null;
 
   // The key retries a failed load when connectivity changes.
   return <Photo key={`${photoId}:${isOnline}`} id={photoId} getSource={api.getPhotoSource} />;

@@ -10,8 +10,8 @@ import { capturePhoto } from 'store/photos/thunks';
 
 const INTRODUCTION = {
   icon: 'camera-outline',
-  title: 'Get the whole plate in',
-  message: 'From above, in good light, works best. Nothing counts until you approve the estimate.',
+  title: 'Show the whole plate',
+  message: 'We’ll estimate what’s on it. Nothing counts until you’ve checked it.',
 };
 
 const CAMERA_DENIED = {

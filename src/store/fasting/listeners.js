@@ -1,5 +1,6 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { isFastRunning } from 'domain/fasting';
-import { mealLogDeleted, mealLogged } from 'store/food/mealLogs';
+import { mealLogDeleted, mealLogged, mealLogRestored } from 'store/food/mealLogs';
 import { selectRecordsOnDate } from 'store/records/selectors';
 import { syncPageReceived } from 'store/sync/slice';
 import { getLocalDate } from 'utils/dates';
@@ -55,7 +56,10 @@ function createMealEffect(createThunk) {
 }
 
 export function startFastingListeners(startListening) {
-  startListening({ actionCreator: mealLogged, effect: createMealEffect(applyMeal) });
+  startListening({
+    matcher: isAnyOf(mealLogged, mealLogRestored),
+    effect: createMealEffect(applyMeal),
+  });
   startListening({ actionCreator: mealLogDeleted, effect: createMealEffect(revertMeal) });
   startListening({
     predicate: (action) => syncPageReceived.match(action) && !action.payload.hasMore,

@@ -1,4 +1,4 @@
-import { deleteMealLog, logMeal } from 'store/food/mealLogs';
+import { deleteMealLog, logMeal, restoreMealLog } from 'store/food/mealLogs';
 import { updateProgramme } from 'store/programme/thunks';
 import { syncRecords } from 'store/sync/thunks';
 import { addDays, getTimestamp } from 'utils/dates';
@@ -127,7 +127,7 @@ describe('deleting a meal', () => {
     logMealAt(DINNER_AT);
     store.dispatch(deleteMealLog(firstMealLog));
 
-    store.dispatch(logMeal({ ...firstMealLog, id: services.device.createUuid() }));
+    store.dispatch(restoreMealLog(firstMealLog));
 
     expect(getFasts()).toMatchObject([{ endedAt: FIRST_MEAL_AT }]);
   });

@@ -22,8 +22,6 @@ export const photosSlice = createSlice({
     drafts: [],
     /** `{ date?, openedAt }` while the camera or picker is open. Android may kill the app then. */
     capture: null,
-    /** `{ draftId, openedAt }` of the last draft that the user left for manual entry. */
-    manualEntry: null,
   },
   reducers: {
     captureOpened(state, { payload: capture }) {
@@ -51,15 +49,11 @@ export const photosSlice = createSlice({
     draftRemoved(state, { payload: id }) {
       state.drafts = state.drafts.filter((draft) => draft.id !== id);
     },
-    manualEntryOpened(state, { payload: manualEntry }) {
-      state.manualEntry = manualEntry;
-    },
   },
   selectors: {
     selectPhotoDrafts: (state) => state.drafts,
     selectPhotoDraft: findDraft,
     selectCapture: (state) => state.capture,
-    selectManualEntry: (state) => state.manualEntry,
   },
 });
 
@@ -70,7 +64,5 @@ export const {
   draftEstimated,
   draftEdited,
   draftRemoved,
-  manualEntryOpened,
 } = photosSlice.actions;
-export const { selectPhotoDrafts, selectPhotoDraft, selectCapture, selectManualEntry } =
-  photosSlice.selectors;
+export const { selectPhotoDrafts, selectPhotoDraft, selectCapture } = photosSlice.selectors;

@@ -1,4 +1,5 @@
-import { createMealItems, createMealName, isEstimateUsable } from 'domain/photoEstimate';
+import { formatItemNames } from 'domain/mealItems';
+import { createMealItems, isEstimateUsable } from 'domain/photoEstimate';
 import { selectUser } from 'store/account/slice';
 import { logMeal } from 'store/food/mealLogs';
 import { getPartitionKey, getPartitionName } from 'store/persistence/keys';
@@ -87,7 +88,7 @@ export const approveDraft = (id, items) => async (dispatch, getState) => {
   if (!selectPhotoDraft(getState(), id)) return;
 
   if (!selectEntry(getState(), 'mealLogs', draft)) {
-    const details = { source: 'photo', name: createMealName(items), photoId: estimate.photoId };
+    const details = { source: 'photo', name: formatItemNames(items), photoId: estimate.photoId };
     dispatch(logMeal({ id, date, time, createdAt, items, ...details }));
   }
   await dispatch(deleteDraft(id));

@@ -9,8 +9,8 @@ import {
   launchStore,
   TEST_DATE,
 } from '../../../dev/testing/testStore';
-import { startPhotoListeners } from './listeners';
-import { captureOpened, draftEdited, manualEntryOpened, selectPhotoDrafts } from './slice';
+import { addManualEntryListener } from './listeners';
+import { captureOpened, draftEdited, selectPhotoDrafts } from './slice';
 import { approveDraft, capturePhoto, deleteDraft, estimateDraft, recoverDrafts } from './thunks';
 
 const PREVIOUS_DATE = addDays(TEST_DATE, -1);
@@ -37,7 +37,7 @@ async function restartApp() {
 }
 
 beforeEach(async () => {
-  ({ store, services, devState } = await createTestStore({ listeners: [startPhotoListeners] }));
+  ({ store, services, devState } = await createTestStore());
   services.api.estimateMeal.mockResolvedValue(ESTIMATE);
 });
 
@@ -185,20 +185,24 @@ describe('recoverDrafts', () => {
   });
 });
 
-test.each([
-  ['deletes the draft', { elapsedMs: 0, date: TEST_DATE }, 0],
-  ['for another date keeps the draft', { elapsedMs: 0, date: PREVIOUS_DATE }, 1],
-  ['an hour later keeps the draft', { elapsedMs: MS_PER_HOUR, date: TEST_DATE }, 1],
-])(
-  'after Enter manually, a manual log %s',
-  async (_description, { elapsedMs, date }, expectedCount) => {
-    store.dispatch(
-      manualEntryOpened({ draftId: await takePhoto(), openedAt: services.clock.now() }),
-    );
-    services.clock.advanceTime(elapsedMs);
+describe('addManualEntryListener', () => {
+  const logManualMeal = () =>
+    store.dispatch(logMeal({ source: 'manual', name: 'Risotto', items: [ITEM] }));
 
-    store.dispatch(logMeal({ source: 'manual', name: 'Risotto', items: [ITEM], date }));
+  test('a manual log deletes the draft', async () => {
+    store.dispatch(addManualEntryListener(await takePhoto()));
 
-    expect(getDrafts()).toHaveLength(expectedCount);
-  },
-);
+    logManualMeal();
+
+    expect(getDrafts()).toEqual([]);
+  });
+
+  test('a manual log after unsubscribing keeps the draft', async () => {
+    const unsubscribe = store.dispatch(addManualEntryListener(await takePhoto()));
+    unsubscribe();
+
+    logManualMeal();
+
+    expect(getDrafts()).toHaveLength(1);
+  });
+});
