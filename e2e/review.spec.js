@@ -23,7 +23,8 @@ test('acceptance 9: Later keeps the target, and Confirm applies the changes', as
   await app.tap('Later');
   await expect(getReviewCard(app, 6)).toBeVisible();
   await expect.poll(() => app.readRecords('reviews')).toMatchObject([{ status: 'deferred' }]);
-  expect(await readLatestPlan(app)).toMatchObject({ phase: 1, baseKcal: 1600 });
+  await app.openTab('Food');
+  await expect(app.getText('0 of 1,600 kcal', { exact: true })).toBeVisible();
 
   await app.openTab('Progress');
   await getReviewCard(app, 6).click();
@@ -33,6 +34,8 @@ test('acceptance 9: Later keeps the target, and Confirm applies the changes', as
   await app.tap('Done');
 
   await expect(app.getText('19 February · in 42 days')).toBeVisible();
+  await app.openTab('Food');
+  await expect(app.getText('0 of 1,480 kcal', { exact: true })).toBeVisible();
   await expect
     .poll(() => readLatestPlan(app))
     .toMatchObject({ phase: 2, baseKcal: 1480, windowHours: 11, holdSec: 25, cardioMinutes: 20 });
@@ -62,17 +65,26 @@ test('four reviews lead to maintenance in week 26', async ({ app }) => {
   expect(await readLatestPlan(app)).toMatchObject({ baseKcal: 1750, windowHours: 8, holdSec: 40 });
 });
 
-test('the final review can keep phase 4', async ({ app }) => {
+test('the final review can keep phase 4, and maintenance stays available', async ({ app }) => {
   await app.open({ scenario: 'week-24' });
   await getReviewCard(app, 24).click();
   await expect(app.getText(/Set to keep you at about/)).toBeVisible();
   await app.capture('review-final');
 
-  await app.chooseOption('Stay on phase 4');
+  await app.chooseOption('Phase 4');
   await app.tap('Confirm');
 
   await expect(app.getText(/Your plan carries on in phase 4/)).toBeVisible();
   await app.capture('review-finished');
+  await app.tap('Done');
+
+  await app.openTab('Progress');
+  await app.tap(/24 weeks complete/);
+  await app.chooseOption('Maintenance');
+  await expect(getChangeRow(app, 'from 1,300 to 1,700 kcal')).toBeVisible();
+  await app.capture('review-maintenance-sheet');
+  await app.tap('Confirm');
+  await expect(app.getText('Your plan carries on in maintenance')).toBeVisible();
 });
 
 test('a review explains a missing target before Food is set up', async ({ app }) => {

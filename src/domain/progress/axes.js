@@ -43,7 +43,8 @@ function formatWeightTick(total, [{ size, symbol }]) {
  */
 export function listWeightTicks(weightsKg, weightUnit) {
   const { metricFactor, parts } = UNITS[weightUnit];
-  const totals = weightsKg.map((weightKg) => weightKg / metricFactor);
+  // Without rounding, the conversion error of a whole number of pounds would add a tick.
+  const totals = weightsKg.map((weightKg) => Number((weightKg / metricFactor).toFixed(3)));
   return listTickValues(totals, WEIGHT_INTERVALS[weightUnit]).map((total) => ({
     value: total * metricFactor,
     label: formatWeightTick(total, parts),

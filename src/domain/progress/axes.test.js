@@ -8,6 +8,7 @@ test.each([
   [[70.4, 72.8], 'kg', ['70', '71', '72', '73']],
   [[66.5], 'kg', ['66', '66.5', '67']],
   [[65, 66.5], 'lb', ['143', '144', '145', '146', '147']],
+  [[70.76041], 'st', ['11 st 1', '11 st 2', '11 st 3']],
   [[62.8, 65], 'st', ['9 st 12', '10 st', '10 st 2', '10 st 4']],
   [[60.5, 69], 'st', ['9 st 7', '10 st', '10 st 7', '11 st']],
 ])('weights %j in %s have round ticks', (weightsKg, weightUnit, expectedLabels) => {
@@ -15,7 +16,7 @@ test.each([
 });
 
 test('three to five ticks cover any accepted weights', () => {
-  const toleranceKg = 1e-9;
+  const toleranceKg = 0.001;
   const weights = fc.array(fc.double({ min: 30, max: 300, noNaN: true }), { minLength: 1 });
 
   fc.assert(

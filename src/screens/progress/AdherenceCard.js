@@ -14,7 +14,7 @@ const HABITS = {
     color: 'primary',
     formatTotal: (count) => `${formatNumber(count)} so far`,
   },
-  calories: { title: 'Daily target', color: 'steps' },
+  calories: { title: 'Calorie target', color: 'steps' },
   window: { title: 'Eating window', color: 'fasting' },
   water: { title: 'Water', color: 'water' },
 };
@@ -47,7 +47,7 @@ export function AdherenceCard({ title, range }) {
         <HabitRow key={habit} {...HABITS[habit]} {...score} />
       ))}
       <Text variant="secondary" color="textSecondary">
-        Days with nothing logged are left out, and meals count once the day is over.
+        Days with nothing logged are left out. Meals count once the day is over.
       </Text>
     </Card>
   );

@@ -4,7 +4,7 @@ import { listWeightTicks } from 'domain/progress/axes';
 import { describeWeightChange, formatMeanWeight } from 'domain/progress/weight';
 import { useUnits } from 'hooks/useUnits';
 import { selectWeightSeries } from 'store/progress/selectors';
-import { formatRelativeDate } from 'utils/format';
+import { formatDate } from 'utils/format';
 import { formatWeight } from 'utils/units';
 import { ChartCard } from './chart/ChartCard';
 import { TrendMarks } from './chart/TrendMarks';
@@ -51,7 +51,7 @@ export function WeightCard({ range }) {
       color="primary"
     >
       <Text variant="secondary" color="textSecondary">
-        {`Latest: ${formatWeight(latestSample.value, weightUnit)} · ${formatRelativeDate(latestSample.date, range.endDate)}`}
+        {`Latest: ${formatWeight(latestSample.value, weightUnit)} on ${formatDate(latestSample.date, 'short')}`}
       </Text>
       <SampleActions type="weight" />
     </ChartCard>

@@ -10,7 +10,7 @@ import { SPACING } from 'theme/tokens';
 import { formatNumber } from 'utils/format';
 import { formatPlanField, PLAN_FIELDS } from './planFields';
 
-function PlanChangeRow({ field, plan, proposedPlan, note }) {
+export function PlanChangeRow({ field, plan, proposedPlan, note }) {
   const { isLargeText } = useLayout();
   const currentValue = plan[field.name];
   const proposedText = formatPlanField(proposedPlan, field);
@@ -57,6 +57,7 @@ export function PlanChangeList({ plan, proposedPlan }) {
   const notesByField = {
     baseKcal: explainTarget(proposedPlan, weightUnit),
     windowHours: explainWindow(plan, proposedPlan),
+    cardioMinutes: 'Then a little longer each week.',
   };
 
   return (

@@ -5,7 +5,7 @@ import { Text } from 'components/Text';
 import { useLayout } from 'hooks/useLayout';
 import { SPACING } from 'theme/tokens';
 
-/** The content of both review cards. `tone` is 'primary' or 'onGradient'. */
+/** The content of a review card. `tone` is 'primary' or 'onGradient'. */
 export function ReviewCardRow({ icon, title, message, tone, hasChevron }) {
   const { isLargeText } = useLayout();
 

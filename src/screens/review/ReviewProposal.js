@@ -9,21 +9,13 @@ import { ScreenHeader } from 'components/ScreenHeader';
 import { ScreenTitle } from 'components/ScreenTitle';
 import { Skeleton } from 'components/Skeleton';
 import { Text } from 'components/Text';
-import { PHASE_COUNT, PROGRAMME_WEEK_COUNT } from 'domain/programme';
+import { PROGRAMME_WEEK_COUNT } from 'domain/programme';
 import { selectIsHistoryLoaded } from 'store/persistence/slice';
 import { selectLatestPlan, selectProposedPlan } from 'store/reviews/selectors';
 import { confirmReview, deferReview } from 'store/reviews/thunks';
 import { PlanChangeList } from './PlanChangeList';
 import { ReviewSummaryCard } from './ReviewSummaryCard';
-
-const MAINTENANCE_OPTIONS = [
-  { value: true, title: 'Move to maintenance', description: 'Eat to keep your weight steady' },
-  {
-    value: false,
-    title: `Stay on phase ${PHASE_COUNT}`,
-    description: 'Carry on eating as you are',
-  },
-];
+import { MAINTENANCE_OPTIONS } from './reviewTexts';
 
 /** @param {{ review: import('domain/reviews/schedule').NextReview }} props */
 export function ReviewProposal({ review: { week, isFinal } }) {

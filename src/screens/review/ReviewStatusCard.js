@@ -7,22 +7,24 @@ import { selectLatestPlan, selectNextReview } from 'store/reviews/selectors';
 import { ReviewCardRow } from './ReviewCardRow';
 import { describeReviewStatus } from './reviewTexts';
 
-/** Shows the upcoming review, opens the due one, or marks the end of the programme. */
+/** Shows the upcoming review, opens the due one, or after the last opens its choice. */
 export function ReviewStatusCard() {
   const navigation = useNavigation();
   const review = useSelector(selectNextReview);
   const plan = useSelector(selectLatestPlan);
   const currentDate = useSelector(selectCurrentDate);
+  const isUpcoming = review !== null && !review.isDue;
+  const routeName = review === null ? 'Maintenance' : 'PhaseReview';
 
   const card = (
     <GradientCard>
       <ReviewCardRow
         {...describeReviewStatus({ review, plan, currentDate })}
         tone="onGradient"
-        hasChevron={review?.isDue}
+        hasChevron={!isUpcoming}
       />
     </GradientCard>
   );
-  if (!review?.isDue) return card;
-  return <Touchable onPress={() => navigation.navigate('PhaseReview')}>{card}</Touchable>;
+  if (isUpcoming) return card;
+  return <Touchable onPress={() => navigation.navigate(routeName)}>{card}</Touchable>;
 }

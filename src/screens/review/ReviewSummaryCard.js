@@ -7,11 +7,25 @@ import { useLayout } from 'hooks/useLayout';
 import { useUnits } from 'hooks/useUnits';
 import { selectReviewSummary } from 'store/reviews/selectors';
 import { SPACING } from 'theme/tokens';
+import { ReviewCardRow } from './ReviewCardRow';
 
 export function ReviewSummaryCard({ hasSafeguard }) {
   const { isLargeText } = useLayout();
   const { weightUnit } = useUnits();
   const summary = useSelector(selectReviewSummary);
+
+  if (summary.sessionCount === 0) {
+    return (
+      <GradientCard>
+        <ReviewCardRow
+          icon="heart"
+          title="It’s good to see you"
+          message="Step up now, or choose Later and ease back in first."
+          tone="onGradient"
+        />
+      </GradientCard>
+    );
+  }
 
   return (
     <GradientCard style={!isLargeText && styles.columns}>

@@ -1,6 +1,15 @@
-import { PROGRAMME_WEEK_COUNT } from 'domain/programme';
+import { PHASE_COUNT, PROGRAMME_WEEK_COUNT } from 'domain/programme';
 import { countDaysBetween } from 'utils/dates';
 import { formatCount, formatDate } from 'utils/format';
+
+export const MAINTENANCE_OPTIONS = [
+  { value: true, title: 'Maintenance', description: 'Eat to keep your weight steady' },
+  {
+    value: false,
+    title: `Phase ${PHASE_COUNT}`,
+    description: 'Keep the last phase’s daily target',
+  },
+];
 
 export function describeContinuation({ isMaintenance, phase }) {
   return `Your plan carries on in ${isMaintenance ? 'maintenance' : `phase ${phase}`}`;
