@@ -11,6 +11,7 @@ function getCheckbox(app, name) {
 
 test('the first visit asks for her details and explains the target', async ({ app }) => {
   await app.open({ scenario: 'first-day' });
+  await app.returnAt('2027-01-09T09:00');
   await app.getButton('Set up my meals').scrollIntoViewIfNeeded();
   await expect(app.getText('First meal · 10:00')).toBeVisible();
   await app.capture('food-today-prompt');
@@ -43,6 +44,10 @@ test('the first visit asks for her details and explains the target', async ({ ap
     .poll(() => app.readRecords('profile'))
     .toMatchObject([{ heightCm: 162.56, avoidedFoods: ['fish'], healthConditions: [] }]);
   expect(await app.readRecords('healthSamples')).toMatchObject([{ type: 'weight', value: 93.5 }]);
+
+  await app.chooseOption('Friday 8 January');
+  await expect(app.getText(/before you set up your meals/)).toBeVisible();
+  await app.capture('food-day-without-target');
 });
 
 test('acceptance 5: a 10:00–20:00 window places the three meals', async ({ app }) => {

@@ -48,7 +48,7 @@ test('a misspelt food is found, logged for yesterday and listed as recent', asyn
   await expect(app.getText('2 servings')).toBeVisible();
   await app.capture('food-amount');
 
-  await app.tap('Add');
+  await app.getButton('Add').dblclick();
 
   await expect(getField(app, SEARCH_FIELD)).toHaveValue('');
   await expect(app.getButton(/^Banana \d/)).toBeVisible();

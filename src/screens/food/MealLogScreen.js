@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
-import { DatePicker } from 'components/DatePicker';
 import { IconButton } from 'components/IconButton';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
@@ -10,17 +9,16 @@ import { StatusView } from 'components/StatusView';
 import { showErrorToast, showToast } from 'components/Toast';
 import { useFormExit } from 'hooks/useFormExit';
 import { MealLogPhoto } from 'screens/photo/MealLogPhoto';
-import { selectCurrentDate } from 'store/app/slice';
 import { updateMealLog } from 'store/food/mealLogs';
 import { selectRecord } from 'store/records/selectors';
 import { formatDate } from 'utils/format';
+import { LogDateCard } from './LogDateCard';
 import { MealItemsEditor } from './MealItemsEditor';
 import { createItemValues, parseItemValues } from './mealItemValues';
 import { useMealActions } from './useMealActions';
 
 function MealLogForm({ log }) {
   const dispatch = useDispatch();
-  const currentDate = useSelector(selectCurrentDate);
   const { deleteLog } = useMealActions();
   const form = useForm({ defaultValues: { date: log.date, items: createItemValues(log.items) } });
   const { field: dateField } = useController({ control: form.control, name: 'date' });
@@ -49,8 +47,8 @@ function MealLogForm({ log }) {
       header={<ScreenHeader title="Edit entry" action={deleteButton} />}
       footer={<Button label="Save" onPress={submitForm} />}
     >
-      {log.photoId ? <MealLogPhoto photoId={log.photoId} /> : null}
-      <DatePicker date={dateField.value} currentDate={currentDate} onChange={dateField.onChange} />
+      <MealLogPhoto photoId={log.photoId} />
+      <LogDateCard date={dateField.value} onChange={dateField.onChange} />
       <MealItemsEditor form={form} />
       {discardDialog}
     </Screen>

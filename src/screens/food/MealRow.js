@@ -10,7 +10,7 @@ import { createStyles } from 'context/ThemeContext';
 import { useLayout } from 'hooks/useLayout';
 import { selectCurrentDate } from 'store/app/slice';
 import { SPACING } from 'theme/tokens';
-import { formatPortion, formatSlotHeading } from './foodTexts';
+import { formatPortion, formatSlotHeading, formatSlotTime } from './foodTexts';
 import { useMealActions } from './useMealActions';
 
 const SLOT_ICONS = { first: 'sunny-outline', dinner: 'restaurant-outline', snack: 'moon-outline' };
@@ -33,12 +33,12 @@ function MarkEatenButton({ date, mealSlot: { slot, name, log } }) {
 }
 
 /** One element of `selectMealSlots`. A slot without a meal shows only its time. */
-export function MealRow({ date, mealSlot }) {
+export function MealRow({ date, mealSlot, hasDivider }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isLargeText, isNarrow } = useLayout();
   const currentDate = useSelector(selectCurrentDate);
-  const { slot, meal, log } = mealSlot;
+  const { slot, name, meal, log } = mealSlot;
 
   if (!meal) {
     return (
@@ -50,16 +50,19 @@ export function MealRow({ date, mealSlot }) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasDivider && styles.divider]}>
       <Touchable
         style={[styles.row, styles.fill]}
         onPress={() => navigation.navigate('MealDetail', { date, slot })}
       >
         {!isLargeText && <MealPlate meal={meal} size={isNarrow ? 48 : 60} />}
         <View style={styles.fill}>
-          <Text variant="secondary" color="textSecondary">
-            {formatSlotHeading(mealSlot)}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="secondary" color="textSecondary">{`${name} · `}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {formatSlotTime(mealSlot)}
+            </Text>
+          </View>
           <Text variant="bodyStrong">{meal.name}</Text>
           <Text variant="secondary" color="textSecondary">
             {formatPortion(meal.kcal, meal.portionGrams)}
@@ -73,6 +76,9 @@ export function MealRow({ date, mealSlot }) {
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  divider: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
   fill: { flex: 1 },
+  // Wraps before a time range, not inside it.
+  heading: { flexDirection: 'row', flexWrap: 'wrap' },
   outlined: { borderWidth: 2, borderColor: colors.primary },
 }));

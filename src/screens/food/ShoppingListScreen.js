@@ -4,9 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
 import { CardHeader } from 'components/CardHeader';
-import { Icon } from 'components/Icon';
 import { ListGroup } from 'components/ListGroup';
-import { ListRow } from 'components/ListRow';
 import { ProgressBar } from 'components/ProgressBar';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
@@ -14,11 +12,12 @@ import { Text } from 'components/Text';
 import { showErrorToast, showToast } from 'components/Toast';
 import { formatShoppingList } from 'domain/meals/shoppingList';
 import { selectCurrentDate } from 'store/app/slice';
-import { resetShoppingList, selectShoppingList, toggleShoppingItem } from 'store/food/shoppingList';
+import { resetShoppingList, selectShoppingList } from 'store/food/shoppingList';
 import { selectShoppingChecks, shoppingChecksChanged } from 'store/food/shoppingListSlice';
 import { countDaysBetween, DAYS_PER_WEEK } from 'utils/dates';
 import { formatDate } from 'utils/format';
 import { sumBy } from 'utils/numbers';
+import { ShoppingRow } from './ShoppingRow';
 
 function listUncheckedSections(sections) {
   return sections
@@ -28,27 +27,6 @@ function listUncheckedSections(sections) {
 
 function countItems(sections) {
   return sumBy(sections, ({ items }) => items.length);
-}
-
-function ShoppingRow({ item }) {
-  const dispatch = useDispatch();
-
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={item.isChecked}
-      leading={
-        <Icon
-          name={item.isChecked ? 'checkbox' : 'square-outline'}
-          color={item.isChecked ? 'success' : 'borderStrong'}
-        />
-      }
-      title={item.name}
-      value={item.amount}
-      trailing={false}
-      onPress={() => dispatch(toggleShoppingItem(item))}
-    />
-  );
 }
 
 function NewListButton() {
@@ -110,7 +88,7 @@ export function ShoppingListScreen() {
           <CardHeader title={aisle} />
           <ListGroup>
             {items.map((item) => (
-              <ShoppingRow key={item.id} item={item} />
+              <ShoppingRow key={item.id} {...item} />
             ))}
           </ListGroup>
         </Fragment>

@@ -26,8 +26,8 @@ export function TodayMealsCard() {
           {formatTimeRange(plan.windowStart, getWindowClose(plan))}
         </Text>
       </CardHeader>
-      {mealSlots.map((mealSlot) => (
-        <MealRow key={mealSlot.slot} date={date} mealSlot={mealSlot} />
+      {mealSlots.map((mealSlot, index) => (
+        <MealRow key={mealSlot.slot} date={date} mealSlot={mealSlot} hasDivider={index > 0} />
       ))}
       {!isSetUp && (
         <>

@@ -6,9 +6,13 @@ export function formatPortion(kcal, grams) {
   return grams ? `${kcalText} · ${formatNumber(grams)} g` : kcalText;
 }
 
+export function formatSlotTime({ time, endTime }) {
+  return endTime ? formatTimeRange(time, endTime) : formatTime(time);
+}
+
 /** Returns 'Dinner · 17:00' or 'Snack · 19:00–20:00'. */
-export function formatSlotHeading({ name, time, endTime }) {
-  return `${name} · ${endTime ? formatTimeRange(time, endTime) : formatTime(time)}`;
+export function formatSlotHeading(mealSlot) {
+  return `${mealSlot.name} · ${formatSlotTime(mealSlot)}`;
 }
 
 /** Returns '600 of 1,500 kcal', or '600 kcal logged' if `target` is null. */

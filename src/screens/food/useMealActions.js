@@ -1,13 +1,16 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { showToast } from 'components/Toast';
 import { MEAL_SLOT_NAMES } from 'domain/eatingWindow';
 import { formatItemNames } from 'domain/mealItems';
+import { selectCurrentDate } from 'store/app/slice';
 import { deleteMealLog, logMeal, restoreMealLog } from 'store/food/mealLogs';
 import { markMealEaten } from 'store/food/thunks';
+import { formatDate } from 'utils/format';
 
 /** Returns the actions that create or delete a MealLog. Each shows a toast with Undo. */
 export function useMealActions() {
   const dispatch = useDispatch();
+  const currentDate = useSelector(selectCurrentDate);
 
   function offerUndo(message, undoAction) {
     showToast(message, { actionLabel: 'Undo', onAction: () => dispatch(undoAction) });
@@ -23,7 +26,8 @@ export function useMealActions() {
       const log = dispatch(
         logMeal({ date, source: 'manual', name: formatItemNames(items), items }),
       );
-      offerUndo(`${log.name} added.`, deleteMealLog(log));
+      const dateText = date === currentDate ? '' : ` to ${formatDate(date, 'full')}`;
+      offerUndo(`${log.name} added${dateText}.`, deleteMealLog(log));
     },
 
     deleteLog(log) {

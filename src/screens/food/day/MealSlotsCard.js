@@ -14,9 +14,9 @@ export function MealSlotsCard({ date }) {
 
   return (
     <Card>
-      {mealSlots.map((mealSlot) => (
+      {mealSlots.map((mealSlot, index) => (
         <Fragment key={mealSlot.slot}>
-          <MealRow date={date} mealSlot={mealSlot} />
+          <MealRow date={date} mealSlot={mealSlot} hasDivider={isPast && index > 0} />
           {mealSlot.meal && !isPast && (
             <Notice icon={GUIDANCE_ICONS[mealSlot.slot]} message={mealSlot.guidance} />
           )}

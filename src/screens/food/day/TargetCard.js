@@ -48,6 +48,27 @@ function NutrientBar({ name, grams, goalGrams, color }) {
   );
 }
 
+function NutrientBars({ nutrients, kcalTarget }) {
+  const goals = calculateNutrientGoals(kcalTarget);
+
+  return (
+    <>
+      <NutrientBar
+        name="Protein"
+        grams={nutrients.proteinGrams}
+        goalGrams={goals.proteinGrams}
+        color="fasting"
+      />
+      <NutrientBar
+        name="Fibre"
+        grams={nutrients.fibreGrams}
+        goalGrams={goals.fibreGrams}
+        color="steps"
+      />
+    </>
+  );
+}
+
 function AdjustmentNotice({ target: { adjustmentKcal, reason } }) {
   return (
     <Notice
@@ -60,7 +81,7 @@ function AdjustmentNotice({ target: { adjustmentKcal, reason } }) {
 }
 
 export function TargetCard({ date }) {
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const target = useSelector((state) => selectDayTarget(state, date));
   const eatenKcal = useSelector((state) => selectEatenKcal(state, date));
   const nutrients = useSelector((state) => selectEatenNutrients(state, date));
@@ -74,7 +95,7 @@ export function TargetCard({ date }) {
       />
     );
   }
-  const goals = calculateNutrientGoals(target.kcalTarget);
+  const nutrientBars = <NutrientBars nutrients={nutrients} kcalTarget={target.kcalTarget} />;
 
   return (
     <Card>
@@ -82,20 +103,10 @@ export function TargetCard({ date }) {
         <KcalRing eatenKcal={eatenKcal} kcalTarget={target.kcalTarget} />
         <View style={[styles.totals, !isLargeText && styles.fill]}>
           <Text variant="bodyStrong">{totalText}</Text>
-          <NutrientBar
-            name="Protein"
-            grams={nutrients.proteinGrams}
-            goalGrams={goals.proteinGrams}
-            color="fasting"
-          />
-          <NutrientBar
-            name="Fibre"
-            grams={nutrients.fibreGrams}
-            goalGrams={goals.fibreGrams}
-            color="steps"
-          />
+          {!isNarrow && nutrientBars}
         </View>
       </View>
+      {isNarrow && nutrientBars}
       {nutrients.incompleteItemCount > 0 && (
         <Text variant="secondary" color="textSecondary">
           {`Protein and fibre may be higher: we lack figures for ${formatCount(nutrients.incompleteItemCount, 'food')}.`}

@@ -35,17 +35,18 @@ export function PortionCard({ date, mealSlot: { slot, meal, log }, isFuture }) {
   const { deleteLog } = useMealActions();
   const ingredients = log ? meal.loggedItems : meal.ingredients;
   const action = log
-    ? { icon: 'arrow-undo-outline', label: 'I didn’t eat this', onPress: () => deleteLog(log) }
+    ? { label: 'I didn’t eat this', onPress: () => deleteLog(log) }
     : {
-        icon: 'pie-chart-outline',
         label: 'I ate part of it',
         onPress: () => navigation.navigate('PartPortion', { date, slot }),
       };
 
   return (
-    <Card>
+    <Card style={!isFuture && styles.withAction}>
       <View>
-        <CardHeader title={log ? 'What you ate' : 'Your portion'} />
+        <CardHeader title={log ? 'What you ate' : 'Your portion'}>
+          {!isFuture && <Button variant="text" style={styles.action} {...action} />}
+        </CardHeader>
         {ingredients.map((ingredient, index) => (
           <IngredientRow key={index} ingredient={ingredient} />
         ))}
@@ -55,7 +56,6 @@ export function PortionCard({ date, mealSlot: { slot, meal, log }, isFuture }) {
           {`To taste: ${formatList(meal.seasonings)}.`}
         </Text>
       )}
-      {!isFuture && <Button variant="text" style={styles.action} {...action} />}
     </Card>
   );
 }
@@ -76,5 +76,6 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  action: { marginVertical: -SPACING.sm },
+  withAction: { paddingTop: SPACING.sm },
+  action: { paddingHorizontal: 0 },
 }));

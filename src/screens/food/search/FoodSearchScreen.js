@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { DatePicker } from 'components/DatePicker';
 import { IconButton } from 'components/IconButton';
 import { Notice } from 'components/Notice';
 import { Screen } from 'components/Screen';
@@ -14,6 +13,7 @@ import { selectDayTarget, selectEatenKcal } from 'store/food/selectors';
 import { selectRecordsOnDate } from 'store/records/selectors';
 import { SPACING } from 'theme/tokens';
 import { formatDayTotal } from '../foodTexts';
+import { LogDateCard } from '../LogDateCard';
 import { FoodResults } from './FoodResults';
 
 /** Takes the optional params `date` and `notice`, a sentence to show above the results. */
@@ -80,7 +80,7 @@ export function FoodSearchScreen({ navigation, route: { params } }) {
     >
       <TextField
         aria-label="Search foods and drinks"
-        placeholder="Search foods and drinks"
+        placeholder="Search foods"
         value={query}
         onChangeText={setQuery}
         autoCorrect={false}
@@ -94,9 +94,8 @@ export function FoodSearchScreen({ navigation, route: { params } }) {
         header={
           <View style={styles.header}>
             {params?.notice ? <Notice tone="notice" message={params.notice} /> : null}
-            <DatePicker
+            <LogDateCard
               date={date}
-              currentDate={currentDate}
               onChange={(nextDate) => navigation.setParams({ date: nextDate })}
             />
           </View>

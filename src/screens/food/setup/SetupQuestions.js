@@ -6,6 +6,7 @@ import { ProgressBar } from 'components/ProgressBar';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { ScreenTitle } from 'components/ScreenTitle';
+import { Text } from 'components/Text';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 import { useFormExit } from 'hooks/useFormExit';
 import { useUnits } from 'hooks/useUnits';
@@ -58,6 +59,12 @@ export function SetupQuestions() {
         <ScreenHeader
           dismissType={stepIndex === 0 ? 'close' : 'back'}
           onDismiss={stepIndex === 0 ? undefined : () => setStepIndex(stepIndex - 1)}
+          action={
+            <Text
+              variant="secondary"
+              color="textSecondary"
+            >{`${stepIndex + 1} of ${steps.length}`}</Text>
+          }
         >
           <ProgressBar fraction={(stepIndex + 1) / steps.length} />
         </ScreenHeader>

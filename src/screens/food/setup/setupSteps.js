@@ -9,7 +9,7 @@ const QUESTION_STEPS = [
   {
     id: 'healthConditions',
     title: 'Does any of these apply to you?',
-    subtitle: 'We ask so that your plan stays safe for you.',
+    subtitle: 'If so, we’ll make your plan gentler.',
   },
 ];
 
