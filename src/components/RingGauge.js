@@ -1,20 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-import { useLayout } from 'hooks/useLayout';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getMaxFontScale } from 'theme/typography';
+import { clampValue } from 'utils/numbers';
 import { ProgressRing } from './ProgressRing';
 import { Text } from './Text';
 
 const RING_SIZE = 196;
-const LARGE_TEXT_RING_SIZE = 272;
 const STROKE_WIDTH = 14;
 
-/** A large ProgressRing around a `value` and its `caption`. */
+/** A large ProgressRing around a `value` and its `caption`. It grows with the text. */
 export function RingGauge({ value, caption, ...ringProps }) {
-  const { isLargeText } = useLayout();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View accessible style={styles.gauge}>
       <ProgressRing
-        size={isLargeText ? LARGE_TEXT_RING_SIZE : RING_SIZE}
+        size={RING_SIZE * clampValue(fontScale, 1, getMaxFontScale('title'))}
         strokeWidth={STROKE_WIDTH}
         {...ringProps}
       >
