@@ -9,7 +9,7 @@ import { PHASE_COUNT } from '../programme';
 /**
  * Returns the plan that follows `plan` if its next review is confirmed on `date`.
  * `prefersMaintenance` applies to the final review only.
- * @returns {import('./types').Plan}
+ * @returns {import('../types').Plan}
  */
 export function proposePlan({ profile, plan, date, latestWeightKg, prefersMaintenance }) {
   const reviewCount = plan.reviewCount + 1;
