@@ -110,7 +110,7 @@ describe('with a DSN', () => {
   });
 
   test.each([
-    ['a later line of a message', new Error(`copy was rejected\n${PHOTO_URI}`)],
+    ['a later line of a message', new Error(`copy was rejected\nbirthday-cake is in ${PHOTO_URI}`)],
     ['an error’s code', Object.assign(new Error('failure'), { code: PHOTO_URI })],
     ['a thrown string', PHOTO_URI],
     ['a thrown object', { uri: PHOTO_URI }],
