@@ -68,11 +68,10 @@ test('the Player leads through both sides of a hold, with speech', async ({ app 
   expect((await app.getDevValues()).spokenText).toMatch(/^Right side\./);
 });
 
-test('a killed session resumes at the same block', async ({ app, page }) => {
+test('a killed session resumes at the same block', async ({ app }) => {
   await startFirstSession(app);
   await playSeconds(app, 400);
-  const position = app.getText(/^[2-9] of \d+/);
-  const expectedText = await position.textContent();
+  await app.getText('4 of 10').waitFor();
   await app.tap(/^Up next/);
   await app.getText('In this session').waitFor();
   await app.capture('player-block-list');
@@ -86,8 +85,8 @@ test('a killed session resumes at the same block', async ({ app, page }) => {
   await freezeClock(app);
   await app.tap('Resume');
 
-  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
-  await expect(position).toHaveText(expectedText);
+  await expect(app.getButton('Pause')).toBeVisible();
+  await expect(app.getText('4 of 10')).toBeVisible();
 });
 
 test('a 20-minute walk has 15 minutes left after the phone was locked for 5', async ({ app }) => {
@@ -107,6 +106,21 @@ test('a 20-minute walk has 15 minutes left after the phone was locked for 5', as
   await expect(app.getText('15 min left')).toBeVisible();
   await expect.poll(() => listSessionNotifications(app)).toEqual([]);
   await app.capture('player-walk');
+});
+
+test('an interval notification reopens a walk after a kill', async ({ app }) => {
+  await app.setDevValues({ wasNotificationPermissionRequested: true });
+  await startFirstSession(app, 'Start Interval walk');
+  await app.setForeground(false);
+  await expect.poll(() => listSessionNotifications(app)).not.toEqual([]);
+  const [, tappedNotification] = await listSessionNotifications(app);
+  await playSeconds(app, 4 * 60);
+  await app.reload();
+
+  await app.setDevValues({ tappedNotification });
+
+  await expect(app.getText('3 of 9')).toBeVisible();
+  await expect(app.getButton('Pause')).toBeVisible();
 });
 
 test('strength counts repetitions, extends a rest and takes a rating', async ({ app }) => {
@@ -149,9 +163,9 @@ test('an exercise swapped in the Player replaces the current one', async ({ app,
   await app.getText('To make it easier:').waitFor();
   await app.capture('exercise-details');
 
-  await app.tap(/^Swap for Chair/);
+  await app.tap(/^Swap for Hover squat/);
 
-  await expect(page.getByRole('heading')).toHaveText(/^Chair/);
+  await expect(page.getByRole('heading')).toHaveText('Hover squat');
   await app.getButton('Resume').waitFor();
   await app.capture('player-paused');
 });
@@ -173,4 +187,25 @@ test('a walk replaces rowing in later weeks, until it is switched off', async ({
   await startFirstSession(app);
   await expect(app.getText('18 strokes a minute')).toBeVisible();
   await app.capture('player-rowing');
+});
+
+test('a walk that ends under the block list shows Session Done', async ({ app, page }) => {
+  await startFirstSession(app, 'Start Interval walk');
+  await app.tap(/^Up next/);
+  await app.getText('In this session').waitFor();
+
+  await playSeconds(app, 15 * 60);
+
+  await expect(app.getText('Walk done')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('every control of the Player is in view at 320×568', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await startFirstSession(app);
+
+  for (const name of ['Close', '+20 sec', 'I’m ready', 'Go back', 'Pause', 'Skip', /^Up next/]) {
+    await expect(app.getButton(name)).toBeInViewport({ ratio: 1 });
+  }
 });

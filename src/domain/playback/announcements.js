@@ -14,7 +14,7 @@ import {
 const COUNTDOWN_START_SEC = 3;
 const COUNTDOWN_STEP_TYPES = ['rest', 'interval'];
 const FINISHED_TITLE = 'That’s your session done';
-const FINISHED_BODY = 'Take a moment, and have some water.';
+const FINISHED_BODY = 'Take a moment, and let your breath settle.';
 
 function joinSentences(sentences) {
   return sentences.filter(Boolean).join(' ');

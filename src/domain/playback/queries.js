@@ -59,7 +59,7 @@ export function getSessionRemainingMinutes(playback, now) {
 }
 
 /** Returns the played fraction of the current step, from 0 to 1. */
-export function getStepProgress(playback, now) {
+function getStepProgress(playback, now) {
   return getStepElapsedMs(playback, now) / getStepDurationMs(playback);
 }
 

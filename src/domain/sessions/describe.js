@@ -3,15 +3,26 @@ import { getExercise } from 'content/exercises';
 import { EFFORTS } from 'content/exercises/efforts';
 import { SECONDS_PER_MINUTE } from 'utils/dates';
 
+const CLOSE_UP_REGION_IDS = ['neck', 'shoulders'];
+
 /** Returns the entries of content/equipment.js that `session` needs. */
 export function listEquipment(session) {
   const equipmentIds = session.blocks.flatMap((block) => getExercise(block.exerciseId).equipment);
   return EQUIPMENT.filter(({ id }) => equipmentIds.includes(id));
 }
 
-/** Returns the ID of the exercise whose figure represents `session`: its first main exercise. */
+/**
+ * Returns the ID of the exercise whose figure represents `session`: a main exercise with the most
+ * sets, which in a release is one for her own regions, and if possible one drawn in full.
+ */
 export function getFeaturedExerciseId({ sessionType, blocks }) {
-  return blocks.find(({ exerciseId }) => getExercise(exerciseId).kind === sessionType).exerciseId;
+  const mainBlocks = blocks.filter((block) => getExercise(block.exerciseId).kind === sessionType);
+  const maxSetCount = Math.max(...mainBlocks.map((block) => block.setCount));
+  const exercises = mainBlocks
+    .filter((block) => block.setCount === maxSetCount)
+    .map((block) => getExercise(block.exerciseId));
+  const isDrawnInFull = ({ regions }) => !CLOSE_UP_REGION_IDS.includes(regions[0]);
+  return (exercises.find(isDrawnInFull) ?? exercises[0]).id;
 }
 
 function formatDuration(durationSec) {

@@ -9,4 +9,4 @@ export {
 } from './schedule';
 export { listEffortRatings } from './strength';
 export { applySwaps, listAlternatives, swapExercise } from './swap';
-export { calculateLoggedMinutes, calculateSessionMinutes } from './timing';
+export { calculateLoggedMinutes, calculateSessionMinutes, getFigureSpeed } from './timing';

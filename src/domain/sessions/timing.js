@@ -30,6 +30,11 @@ export function getWorkSec(block) {
     : block.durationSec;
 }
 
+/** Returns the playback rate of the figure. One loop of the rowing figure is one stroke. */
+export function getFigureSpeed({ exerciseId, strokesPerMinute }) {
+  return strokesPerMinute ? (strokesPerMinute * LOOP_SECONDS[exerciseId]) / SECONDS_PER_MINUTE : 1;
+}
+
 /** Returns the rest between two sets of `block`. */
 export function getRestSec(block) {
   return block.mode === 'hold' ? HOLD_REST_SEC : SET_REST_SEC;

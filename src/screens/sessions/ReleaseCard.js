@@ -47,6 +47,7 @@ export function ReleaseCard() {
   const { session, status, lengthText } = useSessionSummary(entry);
   const { openOverview, openPlayer } = useSessionNavigation(entry);
   const isActionBelow = isNarrow || isLargeText;
+  const name = isActionBelow || status === 'unfinished' ? 'Release' : 'Today’s release';
   const action = <ReleaseAction status={status} onPress={openPlayer} />;
 
   return (
@@ -55,7 +56,7 @@ export function ReleaseCard() {
         <View style={[styles.details, !isLargeText && styles.fill]}>
           <Touchable onPress={openOverview} style={styles.titles}>
             <Text variant="secondary" color="onGradient">
-              {`${status === 'unfinished' ? 'Release' : 'Today’s release'} · ${lengthText}`}
+              {`${name} · ${lengthText}`}
             </Text>
             <Text variant="heading" color="onGradient">
               {session.title}

@@ -34,7 +34,10 @@ function SessionAction({ status, title, onPress }) {
   );
 }
 
-/** The session of `entry`: a tap opens its overview, and the play button opens the Player. */
+/**
+ * The session of `entry`: a tap opens its overview, and the play button opens the Player. An
+ * `overline` replaces the list of equipment.
+ */
 export function SessionCard({ entry, overline }) {
   const { isNarrow, isLargeText } = useLayout();
   const summary = useSessionSummary(entry);
@@ -55,7 +58,7 @@ export function SessionCard({ entry, overline }) {
           )}
           <Text variant="bodyStrong">{session.title}</Text>
           <Text variant="secondary" color="textSecondary">
-            {formatDetails(summary)}
+            {overline === undefined ? formatDetails(summary) : summary.lengthText}
           </Text>
         </View>
       </Touchable>

@@ -1,12 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
-import { Card } from 'components/Card';
 import { CardHeader } from 'components/CardHeader';
+import { ExerciseFigure } from 'components/ExerciseFigure';
 import { GradientCard } from 'components/GradientCard';
+import { IconBadge } from 'components/IconBadge';
 import { Screen } from 'components/Screen';
+import { ScreenTitle } from 'components/ScreenTitle';
 import { SegmentedControl } from 'components/SegmentedControl';
-import { StatusView } from 'components/StatusView';
 import { Text } from 'components/Text';
 import { SESSION_TYPES } from 'content/sessionTypes';
 import { calculateLoggedMinutes, isCardioType } from 'domain/sessions';
@@ -14,20 +16,43 @@ import { useLayout } from 'hooks/useLayout';
 import { selectCurrentDate } from 'store/app/slice';
 import { selectRecord } from 'store/records/selectors';
 import { saveRecord } from 'store/records/thunks';
-import { selectNextSession, selectWeekDoneCount } from 'store/sessions/selectors';
+import {
+  selectNextSession,
+  selectWeekDoneCount,
+  selectWeekSessions,
+} from 'store/sessions/selectors';
 import { SPACING } from 'theme/tokens';
 import { formatRelativeDate } from 'utils/format';
 import { SessionCard } from './SessionCard';
 
 const RATING_OPTIONS = [
-  { value: 'tooEasy', title: 'Too easy', reply: 'We’ll ask a little more next time, if we can.' },
+  { value: 'tooEasy', title: 'Too easy', reply: 'We’ll step up next time, where we can.' },
   { value: 'aboutRight', title: 'About right', reply: 'Good. We’ll keep building at this pace.' },
-  { value: 'tooHard', title: 'Too hard', reply: 'We’ll ease off next time, as far as we can.' },
+  { value: 'tooHard', title: 'Too hard', reply: 'We’ll ease off next time, where we can.' },
 ];
+
+function DoneHeading({ name, hasFigure }) {
+  const isFocused = useIsFocused();
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.picture}>
+        {hasFigure && (
+          <ExerciseFigure exerciseId="arm-sweep-breathing" size={220} isPlaying={isFocused} />
+        )}
+        <View style={hasFigure && styles.cornerBadge}>
+          <IconBadge icon="checkmark" tone="success" size={64} />
+        </View>
+      </View>
+      <ScreenTitle title={`${name} done`} subtitle="That was time well spent." isCentered />
+    </View>
+  );
+}
 
 function SessionTotals({ log }) {
   const { isLargeText } = useLayout();
   const weekDoneCount = useSelector(selectWeekDoneCount);
+  const weekSessionCount = useSelector(selectWeekSessions).length;
   const minutes = calculateLoggedMinutes(log);
   const totals = [
     { value: minutes, label: minutes === 1 ? 'minute' : 'minutes' },
@@ -35,7 +60,7 @@ function SessionTotals({ log }) {
       value: `${log.blocksDone}/${log.blocksTotal}`,
       label: isCardioType(log.sessionType) ? 'intervals' : 'exercises',
     },
-    { value: weekDoneCount, label: 'this week' },
+    { value: `${weekDoneCount}/${weekSessionCount}`, label: 'this week' },
   ];
 
   return (
@@ -54,12 +79,12 @@ function SessionTotals({ log }) {
   );
 }
 
-function EffortRatingCard({ log }) {
+function EffortRating({ log }) {
   const dispatch = useDispatch();
   const selectedOption = RATING_OPTIONS.find(({ value }) => value === log.effortRating);
 
   return (
-    <Card>
+    <View style={styles.rating}>
       <CardHeader title="How did that feel?" />
       <SegmentedControl
         label="How did that feel?"
@@ -70,7 +95,7 @@ function EffortRatingCard({ log }) {
       <Text aria-live="polite" variant="secondary" color="textSecondary">
         {selectedOption?.reply ?? 'Your answer shapes your next strength session.'}
       </Text>
-    </Card>
+    </View>
   );
 }
 
@@ -79,17 +104,17 @@ export function SessionDoneScreen({ navigation, route }) {
   const log = useSelector((state) => selectRecord(state, 'sessionLogs', route.params));
   const currentDate = useSelector(selectCurrentDate);
   const nextEntry = useSelector(selectNextSession);
+  const { isNarrow, isLargeText } = useLayout();
+  const hasRating = log?.sessionType === 'strength';
 
   return (
     <Screen footer={<Button label="Done" onPress={() => navigation.popTo('Tabs')} />}>
-      <StatusView
-        icon="checkmark"
-        tone="success"
-        title={`${log ? SESSION_TYPES[log.sessionType].name : 'Session'} done`}
-        message="Take a moment, and have some water."
+      <DoneHeading
+        name={log ? SESSION_TYPES[log.sessionType].name : 'Session'}
+        hasFigure={!hasRating && !isNarrow && !isLargeText}
       />
       {log && <SessionTotals log={log} />}
-      {log?.sessionType === 'strength' && <EffortRatingCard log={log} />}
+      {hasRating && <EffortRating log={log} />}
       <SessionCard
         entry={nextEntry}
         overline={`Up next · ${formatRelativeDate(nextEntry.scheduledDate, currentDate)}`}
@@ -99,6 +124,10 @@ export function SessionDoneScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingBottom: SPACING.sm },
+  picture: { alignSelf: 'center' },
+  cornerBadge: { position: 'absolute', right: 0, bottom: 0 },
+  rating: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   totals: { flexDirection: 'row', gap: 0 },
   totalColumn: { flex: 1, alignItems: 'center' },
   totalRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },

@@ -5,8 +5,11 @@ import { createStyles } from 'context/ThemeContext';
 import { getFeaturedExerciseId } from 'domain/sessions';
 import { useLayout } from 'hooks/useLayout';
 import { RADIUS } from 'theme/tokens';
+import { clampValue } from 'utils/numbers';
 
-const WINDOW_WIDTH_FRACTION = 0.32;
+// The page margins, the card's padding and the longest line of text beside the figure.
+const RESERVED_WIDTH = 264;
+const MIN_SIZE = 96;
 const MAX_SIZE = 140;
 
 /** The figure of a gradient card, in a circle. It moves only while its screen is focused. */
@@ -19,7 +22,7 @@ export function SessionFigure({ session }) {
     <View style={styles.circle}>
       <ExerciseFigure
         exerciseId={getFeaturedExerciseId(session)}
-        size={Math.min(Math.round(width * WINDOW_WIDTH_FRACTION), MAX_SIZE)}
+        size={clampValue(width - RESERVED_WIDTH, MIN_SIZE, MAX_SIZE)}
         isPlaying={isFocused}
         hasBackdrop={false}
       />

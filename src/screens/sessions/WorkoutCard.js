@@ -18,7 +18,7 @@ export function WorkoutCard() {
       <ListRow
         leading={<IconBadge icon="leaf-outline" tone="success" />}
         title="Rest day"
-        description="Just your release today. Rest is part of getting stronger."
+        description="Just your release today."
         onPress={() => navigation.navigate('Programme')}
       />
     </ListGroup>

@@ -5,10 +5,12 @@ import {
   getSpokenText,
   isPlaybackFinished,
   listIntervalNotifications,
+  pausePlayback,
   restorePlayback,
   suspendPlayback,
   TICK_INTERVAL_MS,
 } from 'domain/playback';
+import { selectAccessLevel } from 'store/access';
 import {
   appBackgrounded,
   appLoaded,
@@ -94,6 +96,12 @@ function startPlaybackListeners(startListening) {
   startListening({
     actionCreator: appBackgrounded,
     effect: (_action, { dispatch }) => dispatch(updateRunningPlayback(suspendPlayback)),
+  });
+  // After a relaunch cardio runs without the Player, and a locked app has no screen to stop it.
+  startListening({
+    predicate: (_action, state) =>
+      selectRunningPlayback(state) !== undefined && selectAccessLevel(state) === 'locked',
+    effect: (_action, { dispatch }) => dispatch(updateRunningPlayback(pausePlayback)),
   });
   startListening({ predicate: hasChanged(selectIsPlayingInForeground), effect: runTimer });
   startListening({

@@ -1,4 +1,5 @@
 import { getCurrentStep, getSessionRemainingMinutes, pausePlayback } from 'domain/playback';
+import { tokenRefused } from 'store/account/slice';
 import { appBackgrounded, appForegrounded } from 'store/app/slice';
 import { clearLocalData } from 'store/app/thunks';
 import { selectAllRecords } from 'store/records/selectors';
@@ -108,6 +109,7 @@ test('a release pauses in the background', async () => {
 test.each([
   ['a pause', updateRunningPlayback(pausePlayback)],
   ['a move to the background', appBackgrounded()],
+  ['the lock', tokenRefused()],
   ['a wipe', clearLocalData()],
 ])('%s stops speech and lets the screen sleep', async (_, action) => {
   const { store, devState } = await startSession('walk');

@@ -3,7 +3,7 @@ import { GradientCard } from 'components/GradientCard';
 import { Icon } from 'components/Icon';
 import { Text } from 'components/Text';
 import { SESSION_TYPES } from 'content/sessionTypes';
-import { calculateSessionMinutes } from 'domain/sessions';
+import { calculateSessionMinutes, isCardioType } from 'domain/sessions';
 import { useLayout } from 'hooks/useLayout';
 import { SPACING } from 'theme/tokens';
 import { formatCount } from 'utils/format';
@@ -11,7 +11,8 @@ import { SessionFigure } from '../SessionFigure';
 
 export function OverviewHero({ session, status }) {
   const { isLargeText } = useLayout();
-  const { name } = SESSION_TYPES[session.sessionType];
+  const { sessionType } = session;
+  const name = isCardioType(sessionType) ? 'Cardio' : SESSION_TYPES[sessionType].name;
 
   return (
     <GradientCard style={isLargeText ? styles.stacked : styles.row}>

@@ -14,16 +14,15 @@ const DEMAND_PHRASES = { kneeling: 'kneeling', floor: 'floor work', wrists: 'wei
 
 function describeComfort(avoidedDemands) {
   return avoidedDemands.length === 0
-    ? 'Stay off the floor, your knees or your wrists'
+    ? 'Leave out floor work or kneeling'
     : `Leaving out ${formatList(avoidedDemands.map((demand) => DEMAND_PHRASES[demand]))}`;
 }
 
-/** A started session keeps its blocks, so the options that would change them are hidden. */
-export function SessionOptions({ entry: { plannedType }, isStarted }) {
+export function SessionOptions({ plannedType }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { avoidedDemands, walkSubstitutions } = useSelector(selectProfile);
-  const isCardio = isCardioType(plannedType);
+  if (plannedType === 'walk') return null;
 
   function toggleWalkSubstitution() {
     const profileChanges = { walkSubstitutions: toggleItem(walkSubstitutions, plannedType) };
@@ -32,16 +31,15 @@ export function SessionOptions({ entry: { plannedType }, isStarted }) {
 
   return (
     <ListGroup>
-      {!isStarted && isCardio && plannedType !== 'walk' && (
+      {isCardioType(plannedType) ? (
         <SwitchRow
           icon="walk-outline"
           title="Walk instead"
-          description={`We’ll remember this for every ${SESSION_TYPES[plannedType].name.toLowerCase()} day`}
+          description={`On every ${SESSION_TYPES[plannedType].name.toLowerCase()} day`}
           isOn={walkSubstitutions.includes(plannedType)}
           onChange={toggleWalkSubstitution}
         />
-      )}
-      {!isStarted && !isCardio && (
+      ) : (
         <ListRow
           icon="heart-outline"
           title="Comfort options"
@@ -49,11 +47,6 @@ export function SessionOptions({ entry: { plannedType }, isStarted }) {
           onPress={() => navigation.navigate('Comfort')}
         />
       )}
-      <ListRow
-        icon="medkit-outline"
-        title="When to stop"
-        onPress={() => navigation.navigate('StopSigns')}
-      />
     </ListGroup>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CardHeader } from 'components/CardHeader';
 import { ListGroup } from 'components/ListGroup';
+import { ListRow } from 'components/ListRow';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { Text } from 'components/Text';
@@ -25,8 +26,11 @@ import { OverviewActions } from './OverviewActions';
 import { OverviewHero } from './OverviewHero';
 import { SessionOptions } from './SessionOptions';
 
-/** Route params: `sessionType`, and a `scheduledDate` that defaults to today. */
-export function SessionOverviewScreen({ route }) {
+/**
+ * Route params: `sessionType`, and a `scheduledDate` that defaults to today. A started session keeps
+ * its blocks, so the options that would change them are hidden.
+ */
+export function SessionOverviewScreen({ navigation, route }) {
   const entry = useSelector((state) => selectScheduledSession(state, route.params));
   const session = useSelector((state) => selectSession(state, entry));
   const status = useSelector((state) => selectSessionStatus(state, entry));
@@ -54,9 +58,9 @@ export function SessionOverviewScreen({ route }) {
       ) : (
         <Text color="textSecondary">{session.summary}</Text>
       )}
+      {!playback && <SessionOptions plannedType={entry.plannedType} />}
       {isCardio && <IntervalAlertsNotice />}
       <EquipmentCard session={session} />
-      <SessionOptions entry={entry} isStarted={playback !== undefined} />
       <View style={styles.sectionHeader}>
         <CardHeader title="What you’ll do">
           <Text variant="secondary" color="textSecondary">
@@ -74,6 +78,13 @@ export function SessionOverviewScreen({ route }) {
             onPress={() => openExercise(blockIndex)}
           />
         ))}
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="medkit-outline"
+          title="When to stop"
+          onPress={() => navigation.navigate('StopSigns')}
+        />
       </ListGroup>
     </Screen>
   );

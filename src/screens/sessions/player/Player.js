@@ -25,7 +25,7 @@ export function Player({ playbackId, playback }) {
   );
 
   useFocusEffect(useCallback(() => () => applyTransition(suspendPlayback), [applyTransition]));
-  // The lock can unmount the Player without the leave dialog.
+  // A new stack or the crash screen can unmount the Player without the leave dialog.
   useEffect(() => () => applyTransition(pausePlayback), [applyTransition]);
 
   const upNextCard = <UpNextCard playbackId={playbackId} playback={playback} />;

@@ -3,10 +3,13 @@ import { IconButton } from 'components/IconButton';
 import { pausePlayback, resumePlayback, rewindBlock, skipBlock } from 'domain/playback';
 import { SIZE, SPACING } from 'theme/tokens';
 import { StepTimer } from './StepTimer';
+import { usePlayerLayout } from './usePlayerLayout';
 
 export function PlayerControls({ playback, onTransition }) {
+  const { isCompact } = usePlayerLayout();
+
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, !isCompact && styles.regular]}>
       <IconButton
         icon="play-skip-back"
         label="Go back"
@@ -34,5 +37,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.page,
   },
+  regular: { marginBottom: SPACING.md },
   button: { width: SIZE.button, height: SIZE.button },
 });

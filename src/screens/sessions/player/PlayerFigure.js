@@ -4,20 +4,23 @@ import { ExerciseFigure } from 'components/ExerciseFigure';
 import { IconButton } from 'components/IconButton';
 import { getExercise } from 'content/exercises';
 import { getCurrentBlock, getCurrentStep, isBreakStep } from 'domain/playback';
+import { getFigureSpeed } from 'domain/sessions';
+import { SPACING } from 'theme/tokens';
 import { useSessionNavigation } from '../useSessionNavigation';
 import { usePlayerLayout } from './usePlayerLayout';
 
 export function PlayerFigure({ playback }) {
   const navigation = useNavigation();
-  const { figureSize } = usePlayerLayout();
+  const { figureSize, isCompact } = usePlayerLayout();
   const { openExercise } = useSessionNavigation(playback.session);
   const step = getCurrentStep(playback);
-  const { exerciseId, mode } = getCurrentBlock(playback);
+  const block = getCurrentBlock(playback);
+  const { exerciseId, mode } = block;
   const isPacing = mode === 'repetitions';
   const isBetweenSets = isPacing && step.type === 'rest';
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isCompact && styles.regular]}>
       <ExerciseFigure
         // One loop is one repetition, so each set remounts the figure at its first frame.
         key={isPacing ? playback.stepIndex : 'continuous'}
@@ -25,6 +28,7 @@ export function PlayerFigure({ playback }) {
         size={figureSize}
         isPlaying={!playback.isPaused && !isBetweenSets}
         isMirrored={step.side === 'right'}
+        speed={getFigureSpeed(block)}
         hasGlow={!isBreakStep(step)}
         accessibilityLabel={`Demonstration of ${getExercise(exerciseId).name}`}
       />
@@ -50,6 +54,7 @@ export function PlayerFigure({ playback }) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
+  regular: { marginTop: SPACING.sm },
   leftButton: { position: 'absolute', top: 0, left: 0 },
   rightButton: { position: 'absolute', top: 0, right: 0 },
 });

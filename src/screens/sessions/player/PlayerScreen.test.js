@@ -113,6 +113,21 @@ test('each set remounts the figure', async () => {
   expect(getFigure() === restFigure).toBe(false);
 });
 
+test('the rowing figure follows the stroke rate', async () => {
+  await renderPlayer({ sessionType: 'row', isMatch: (block) => block.strokesPerMinute === 18 });
+
+  expect(getFigure().props.speed).toBeCloseTo(0.9);
+});
+
+test('the speech switch silences the current cue', async () => {
+  const { devState } = await renderPlayer();
+  expect(devState.getValues().spokenText).toContain('Left side.');
+
+  fireEvent.press(screen.getByLabelText('Spoken cues'));
+
+  expect(devState.getValues().spokenText).toBeNull();
+});
+
 test('the hardware back button pauses and asks before leaving', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const app = await renderPlayer();

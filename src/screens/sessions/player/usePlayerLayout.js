@@ -9,14 +9,14 @@ const MIN_FIGURE_SIZE = 160;
 // `reservedHeight` is the height of everything but the figure, with the longest instruction. The
 // figure therefore keeps one size from step to step.
 const REGULAR_LAYOUT = {
-  reservedHeight: 504,
-  ringSize: 128,
+  reservedHeight: 492,
+  ringSize: 136,
   nameVariant: 'title',
   instructionVariant: 'body',
   timerVariant: 'display',
 };
 const COMPACT_LAYOUT = {
-  reservedHeight: 392,
+  reservedHeight: 396,
   ringSize: 92,
   nameVariant: 'heading',
   instructionVariant: 'secondary',
