@@ -57,7 +57,7 @@ test('leaving the free session writes no log, and it resumes the next day', asyn
   await startFirstSession(app);
   await app.tap('Skip');
   await app.tap('Close');
-  await app.getText('Stop for now?').waitFor();
+  await app.page.getByRole('dialog', { name: 'Stop for now?' }).waitFor();
   await app.capture('player-leave');
 
   await app.tapInDialog('Stop for now');
