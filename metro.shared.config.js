@@ -1,8 +1,5 @@
-const { getDefaultConfig } = require('expo/metro-config');
-
-/** Returns the Metro configuration that the release and dev project roots share. */
-function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+/** Adds the options that the release and dev project roots share to the Metro `config`. */
+function applySharedOptions(config) {
   config.resolver.assetExts.push('lottie');
   // With inline requires a module is evaluated on first use, so start-up skips unopened screens.
   config.transformer.getTransformOptions = async () => ({
@@ -11,4 +8,4 @@ function createMetroConfig(projectRoot) {
   return config;
 }
 
-module.exports = { createMetroConfig };
+module.exports = { applySharedOptions };

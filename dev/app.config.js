@@ -9,6 +9,6 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
   android: { package: expo.android.package },
-  web: { favicon: '../assets/images/icon.png' },
+  web: { favicon: require.resolve('../assets/images/icon.png') },
   extra: { apiPort: process.env.PORT ?? '8080' },
 };

@@ -1,8 +1,9 @@
 const path = require('node:path');
-const { createMetroConfig } = require('../metro.shared.config');
+const { getDefaultConfig } = require('expo/metro-config');
+const { applySharedOptions } = require('../metro.shared.config');
 const appConfig = require('./app.config');
 
-const config = createMetroConfig(__dirname);
+const config = applySharedOptions(getDefaultConfig(__dirname));
 config.watchFolders = [path.dirname(__dirname)];
 // The browser bundle inlines the app config, so a cached module would keep an earlier port.
 config.cacheVersion = appConfig.extra.apiPort;
