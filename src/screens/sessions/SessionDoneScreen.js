@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
 import { CardHeader } from 'components/CardHeader';
 import { ExerciseFigure } from 'components/ExerciseFigure';
-import { GradientCard } from 'components/GradientCard';
 import { IconBadge } from 'components/IconBadge';
 import { Screen } from 'components/Screen';
 import { ScreenTitle } from 'components/ScreenTitle';
 import { SegmentedControl } from 'components/SegmentedControl';
+import { StatisticsCard } from 'components/StatisticsCard';
 import { Text } from 'components/Text';
 import { SESSION_TYPES } from 'content/sessionTypes';
 import { calculateLoggedMinutes, isCardioType } from 'domain/sessions';
@@ -50,7 +50,6 @@ function DoneHeading({ name, hasFigure }) {
 }
 
 function SessionTotals({ log }) {
-  const { isLargeText } = useLayout();
   const weekDoneCount = useSelector(selectWeekDoneCount);
   const weekSessionCount = useSelector(selectWeekSessions).length;
   const minutes = calculateLoggedMinutes(log);
@@ -63,20 +62,7 @@ function SessionTotals({ log }) {
     { value: `${weekDoneCount}/${weekSessionCount}`, label: 'this week' },
   ];
 
-  return (
-    <GradientCard style={!isLargeText && styles.totals}>
-      {totals.map(({ value, label }) => (
-        <View key={label} accessible style={isLargeText ? styles.totalRow : styles.totalColumn}>
-          <Text variant="title" color="onGradient">
-            {value}
-          </Text>
-          <Text variant="secondary" color="onGradient">
-            {label}
-          </Text>
-        </View>
-      ))}
-    </GradientCard>
-  );
+  return <StatisticsCard statistics={totals} />;
 }
 
 function EffortRating({ log }) {
@@ -128,7 +114,4 @@ const styles = StyleSheet.create({
   picture: { alignSelf: 'center' },
   cornerBadge: { position: 'absolute', right: 0, bottom: 0 },
   rating: { gap: SPACING.sm, paddingVertical: SPACING.sm },
-  totals: { flexDirection: 'row', gap: 0 },
-  totalColumn: { flex: 1, alignItems: 'center' },
-  totalRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
 });
