@@ -97,6 +97,7 @@ async function saveScreenshots(page, stateName) {
       path: `${OUTPUT_DIRECTORY}/${variant.name}/${stateName}.png`,
     });
     if (variant.name === 'dark') await expectNoSeriousViolations(page, `${stateName} (dark)`);
+    await expectLargeTargets(page, `${stateName} (${variant.name})`);
     layers.push({ input, left: width, top: SHEET_GAP });
     width += variant.width + SHEET_GAP;
     height = Math.max(height, page.viewportSize().height + 2 * SHEET_GAP);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Animated, KeyboardAvoidingView, PanResponder, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from 'context/ThemeContext';
@@ -7,7 +7,6 @@ import { RADIUS, SPACING } from 'theme/tokens';
 import { IconButton } from './IconButton';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
-import { hideToast } from './Toast';
 
 const CLOSE_DRAG_DISTANCE = 100;
 const CLOSE_DRAG_VELOCITY = 1;
@@ -43,8 +42,6 @@ export function Sheet({ title, footer, children }) {
   const insets = useSafeAreaInsets();
   const { goBack } = useNavigation();
   const { translateY, panHandlers } = useDragToClose(goBack);
-  // An earlier toast would cover the sheet's controls.
-  useEffect(() => hideToast(), []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>

@@ -6,16 +6,18 @@ import { Dialog } from 'components/Dialog';
 /**
  * Controls how a form's screen is left. While `isDirty`, going back opens `discardDialog`, which the
  * screen renders. `finishForm(action)` runs `action` and goes back without asking; later calls do
- * nothing, so a double tap submits once.
+ * nothing, so a double tap submits once. While `goToPreviousStep` is given, going back calls it.
  */
-export function useFormExit(isDirty = false) {
+export function useFormExit(isDirty = false, { goToPreviousStep = null } = {}) {
   const navigation = useNavigation();
   const isFinishedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty, ({ data: { action } }) =>
-    isFinishedRef.current ? navigation.dispatch(action) : setBlockedAction(action),
-  );
+  usePreventRemove(isDirty || goToPreviousStep !== null, ({ data: { action } }) => {
+    if (isFinishedRef.current) navigation.dispatch(action);
+    else if (goToPreviousStep) goToPreviousStep();
+    else setBlockedAction(action);
+  });
 
   function finishForm(action) {
     if (isFinishedRef.current) return;

@@ -5,8 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { hideToast } from 'components/Toast';
 import { useServices } from 'context/ServicesContext';
 import { useTheme } from 'context/ThemeContext';
 import { selectAccessLevel } from 'store/access';
@@ -30,13 +31,21 @@ function AccessLevelStack({ level, previousLevel }) {
   const [initialState] = useState(() => ({
     routes: getEntryRoutes(store.getState(), { level, previousLevel }),
   }));
+  const routeCountRef = useRef(initialState.routes.length);
+
+  function handleStateChange({ routes }) {
+    crashReporter.recordNavigation(navigationRef.getCurrentRoute().name);
+    // A toast from the previous screen would cover the controls of the new one.
+    if (routes.length > routeCountRef.current) hideToast();
+    routeCountRef.current = routes.length;
+  }
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       initialState={initialState}
-      onStateChange={() => crashReporter.recordNavigation(navigationRef.getCurrentRoute().name)}
+      onStateChange={handleStateChange}
     >
       <Stack.Navigator>
         {ROUTES_BY_ACCESS_LEVEL[level].map(({ name, getComponent, presentation }) => (

@@ -1,6 +1,6 @@
 import { ServiceError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Returns the result of `request(signal)`. After REQUEST_TIMEOUT_MS it aborts `signal` and rejects

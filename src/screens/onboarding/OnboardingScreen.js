@@ -1,11 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
-import { ProgressBar } from 'components/ProgressBar';
 import { Screen } from 'components/Screen';
-import { ScreenHeader } from 'components/ScreenHeader';
 import { ScreenTitle } from 'components/ScreenTitle';
-import { Text } from 'components/Text';
+import { StepHeader } from 'components/StepHeader';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 import {
   onboardingAnswered,
@@ -19,32 +17,20 @@ export function OnboardingScreen() {
   const dispatch = useDispatch();
   const { stepIndex, answers } = useSelector(selectOnboarding);
   const { id, title, subtitle, Input, isAnswered } = QUESTIONS[stepIndex];
-  const stepNumber = stepIndex + 1;
   useAnnouncement(title);
 
   // The Back button, Android's back and the swipe all return to the previous step.
   usePreventRemove(stepIndex > 0, () => dispatch(onboardingStepChanged(stepIndex - 1)));
 
   function goToNextStep() {
-    const isLastStep = stepNumber === QUESTIONS.length;
+    const isLastStep = stepIndex === QUESTIONS.length - 1;
     dispatch(isLastStep ? createProgramme(answers) : onboardingStepChanged(stepIndex + 1));
   }
 
   return (
     <Screen
       contentKey={id}
-      header={
-        <ScreenHeader
-          action={
-            <Text
-              variant="secondary"
-              color="textSecondary"
-            >{`${stepNumber} of ${QUESTIONS.length}`}</Text>
-          }
-        >
-          <ProgressBar fraction={stepNumber / QUESTIONS.length} />
-        </ScreenHeader>
-      }
+      header={<StepHeader stepIndex={stepIndex} stepCount={QUESTIONS.length} />}
       footer={<Button label="Next" disabled={!isAnswered(answers)} onPress={goToNextStep} />}
     >
       <ScreenTitle title={title} subtitle={subtitle} />

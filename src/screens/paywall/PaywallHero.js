@@ -5,18 +5,17 @@ import { IconBadge } from 'components/IconBadge';
 import { IconButton } from 'components/IconButton';
 import { ScreenTitle } from 'components/ScreenTitle';
 import { REGION_IDS, REGION_NAMES } from 'content/regions';
+import { calculateLoggedMinutes } from 'domain/sessions';
 import { selectLockReason } from 'store/access';
 import { selectProfile } from 'store/programme/selectors';
 import { selectLatestRecord } from 'store/records/selectors';
-import { SECONDS_PER_MINUTE } from 'utils/dates';
 import { formatCount, formatList } from 'utils/format';
 import { LOCK_TEXTS } from './lockTexts';
 
 const MAX_NAMED_REGION_COUNT = 2;
 
 function selectSessionDoneText(state) {
-  const { durationSec } = selectLatestRecord(state, 'sessionLogs');
-  const minutes = Math.max(1, Math.round(durationSec / SECONDS_PER_MINUTE));
+  const minutes = calculateLoggedMinutes(selectLatestRecord(state, 'sessionLogs'));
   const { tensionRegions } = selectProfile(state);
   const regionNames = REGION_IDS.filter((id) => tensionRegions.includes(id)).map((id) =>
     REGION_NAMES[id].toLowerCase(),

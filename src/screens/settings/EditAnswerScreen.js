@@ -2,32 +2,14 @@ import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { Notice } from 'components/Notice';
 import { getWindowClose } from 'domain/eatingWindow';
-import { AvoidedFoodsInput } from 'screens/food/setup/AvoidedFoodsInput';
-import { HealthConditionsInput } from 'screens/food/setup/HealthConditionsInput';
+import { FOOD_QUESTIONS } from 'screens/food/setup/setupSteps';
 import { QUESTIONS } from 'screens/onboarding/questions';
 import { selectProfile } from 'store/programme/selectors';
 import { selectCorrectedPlan } from 'store/settings/corrections';
 import { formatTimeRange } from 'utils/format';
 import { CorrectionForm } from './CorrectionForm';
 
-/** @type {import('screens/onboarding/questions').Question[]} */
-const EDITABLE_QUESTIONS = [
-  ...QUESTIONS,
-  {
-    id: 'avoidedFoods',
-    title: 'Any foods you avoid?',
-    subtitle: 'We swap ingredients, so you keep all twenty meals.',
-    Input: AvoidedFoodsInput,
-    isAnswered: () => true,
-  },
-  {
-    id: 'healthConditions',
-    title: 'Does any of these apply to you?',
-    subtitle: 'We ask so that your eating plan is safe for you.',
-    Input: HealthConditionsInput,
-    isAnswered: ({ healthConditions }) => healthConditions !== null,
-  },
-];
+const EDITABLE_QUESTIONS = [...QUESTIONS, ...FOOD_QUESTIONS];
 
 function WindowPreview({ correction }) {
   const plan = useSelector((state) => selectCorrectedPlan(state, correction), shallowEqual);

@@ -1,5 +1,5 @@
-import { createHealthSample } from 'domain/healthSamples';
 import { createPlanLogDetails } from 'domain/meals/eatenMeals';
+import { saveManualSample } from 'store/health/manualSamples';
 import { selectProfile } from 'store/programme/selectors';
 import { updateProgramme } from 'store/programme/thunks';
 import { saveRecord } from 'store/records/thunks';
@@ -13,13 +13,7 @@ export const completeFoodSetup =
   (dispatch, _getState, { clock }) => {
     if (isWeightNew) {
       const date = getLocalDate(clock.now());
-      const sample = createHealthSample({
-        date,
-        type: 'weight',
-        source: 'manual',
-        value: weightKg,
-      });
-      dispatch(saveRecord('healthSamples', sample));
+      dispatch(saveManualSample({ type: 'weight', date, value: weightKg }));
     }
     dispatch(
       updateProgramme({

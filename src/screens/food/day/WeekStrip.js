@@ -5,11 +5,24 @@ import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { createStyles } from 'context/ThemeContext';
 import { useLayout } from 'hooks/useLayout';
-import { SPACING } from 'theme/tokens';
+import { SIZE, SPACING } from 'theme/tokens';
 import { addDays, DAYS_PER_WEEK, getWeekStartDate, listDates } from 'utils/dates';
 import { formatDate, formatNumber } from 'utils/format';
 
 const DAY_CIRCLE_SIZE = 38;
+// Seven 48-point targets do not fit a narrow window, which shows the days around the chosen one.
+const FULL_WEEK_MIN_WIDTH = DAYS_PER_WEEK * SIZE.touchTarget + 2 * SPACING.md;
+const NARROW_ADJACENT_DAY_COUNT = 2;
+
+function listVisibleDates(date, isNarrow) {
+  if (isNarrow)
+    return listDates(
+      addDays(date, -NARROW_ADJACENT_DAY_COUNT),
+      addDays(date, NARROW_ADJACENT_DAY_COUNT),
+    );
+  const startDate = getWeekStartDate(date);
+  return listDates(startDate, addDays(startDate, DAYS_PER_WEEK - 1));
+}
 
 function DayButton({ date, isSelected, isToday, onPress }) {
   const styles = useStyles();
@@ -42,11 +55,10 @@ function DayButton({ date, isSelected, isToday, onPress }) {
 /** Chooses `date` from its calendar week, with buttons for the adjacent weeks and `currentDate`. */
 export function WeekStrip({ date, currentDate, onChange }) {
   const styles = useStyles();
-  const { isNarrow } = useLayout();
-  const startDate = getWeekStartDate(date);
+  const isNarrow = useLayout().width < FULL_WEEK_MIN_WIDTH;
 
   return (
-    <Card style={[styles.card, isNarrow && styles.fullWidth]}>
+    <Card style={[styles.card, !isNarrow && styles.fullWeek]}>
       <View style={styles.row}>
         <IconButton
           icon="chevron-back"
@@ -76,7 +88,7 @@ export function WeekStrip({ date, currentDate, onChange }) {
         />
       </View>
       <View role="radiogroup" aria-label="Day" style={styles.row}>
-        {listDates(startDate, addDays(startDate, DAYS_PER_WEEK - 1)).map((weekDate) => (
+        {listVisibleDates(date, isNarrow).map((weekDate) => (
           <DayButton
             key={weekDate}
             date={weekDate}
@@ -91,9 +103,9 @@ export function WeekStrip({ date, currentDate, onChange }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { gap: 0, paddingHorizontal: SPACING.xs, paddingTop: 0, paddingBottom: SPACING.md },
-  // Seven targets of at least 44 points need the whole width of a narrow window.
-  fullWidth: { marginHorizontal: -SPACING.page, borderRadius: 0 },
+  card: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: SPACING.md },
+  // The card may extend into the page margins to fit all seven targets.
+  fullWeek: { alignSelf: 'center', width: '100%', minWidth: DAYS_PER_WEEK * SIZE.touchTarget },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: {
     flex: 1,
@@ -104,7 +116,7 @@ const useStyles = createStyles((colors) => ({
     columnGap: SPACING.md,
   },
   link: { justifyContent: 'center' },
-  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACING.xs },
+  day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   circle: {
     width: DAY_CIRCLE_SIZE,
     height: DAY_CIRCLE_SIZE,

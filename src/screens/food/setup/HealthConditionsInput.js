@@ -20,7 +20,7 @@ function parseHealthConditions(values) {
 export function HealthConditionsInput({ answers: { healthConditions }, onChange }) {
   return (
     <CheckboxGroup
-      label="Does any of these apply to you?"
+      label="Do any of these apply to you?"
       options={OPTIONS}
       values={healthConditions?.length === 0 ? [NONE] : (healthConditions ?? [])}
       onChange={(values) => onChange({ healthConditions: parseHealthConditions(values) })}

@@ -2,19 +2,15 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
-import { ProgressBar } from 'components/ProgressBar';
 import { Screen } from 'components/Screen';
-import { ScreenHeader } from 'components/ScreenHeader';
 import { ScreenTitle } from 'components/ScreenTitle';
-import { Text } from 'components/Text';
+import { StepHeader } from 'components/StepHeader';
 import { useAnnouncement } from 'hooks/useAnnouncement';
 import { useFormExit } from 'hooks/useFormExit';
 import { useUnits } from 'hooks/useUnits';
 import { completeFoodSetup } from 'store/food/thunks';
 import { selectLatestWeightKg } from 'store/health/selectors';
 import { selectProfile } from 'store/programme/selectors';
-import { AvoidedFoodsInput } from './AvoidedFoodsInput';
-import { HealthConditionsInput } from './HealthConditionsInput';
 import { MeasurementFields } from './MeasurementFields';
 import { createMeasurementValues, parseMeasurementValues } from './measurementValues';
 import { listSetupSteps } from './setupSteps';
@@ -35,8 +31,10 @@ export function SetupQuestions() {
     },
   });
   const answers = useWatch({ control: form.control, name: 'answers' });
-  const { discardDialog } = useFormExit(form.formState.isDirty);
-  const { id, title, subtitle, names } = steps[stepIndex];
+  const { discardDialog } = useFormExit(form.formState.isDirty, {
+    goToPreviousStep: stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null,
+  });
+  const { id, title, subtitle, names, Input, isAnswered } = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
   useAnnouncement(title);
 
@@ -56,32 +54,25 @@ export function SetupQuestions() {
     <Screen
       contentKey={id}
       header={
-        <ScreenHeader
+        <StepHeader
+          stepIndex={stepIndex}
+          stepCount={steps.length}
           dismissType={stepIndex === 0 ? 'close' : 'back'}
-          onDismiss={stepIndex === 0 ? undefined : () => setStepIndex(stepIndex - 1)}
-          action={
-            <Text
-              variant="secondary"
-              color="textSecondary"
-            >{`${stepIndex + 1} of ${steps.length}`}</Text>
-          }
-        >
-          <ProgressBar fraction={(stepIndex + 1) / steps.length} />
-        </ScreenHeader>
+        />
       }
       footer={
         <Button
           label={isLastStep ? 'See my target' : 'Next'}
-          disabled={id === 'healthConditions' && answers.healthConditions === null}
+          disabled={!isAnswered(answers)}
           onPress={submitStep}
         />
       }
     >
       <ScreenTitle title={title} subtitle={subtitle} />
-      {id === 'measurements' && <MeasurementFields form={form} names={names} />}
-      {id === 'avoidedFoods' && <AvoidedFoodsInput answers={answers} onChange={changeAnswers} />}
-      {id === 'healthConditions' && (
-        <HealthConditionsInput answers={answers} onChange={changeAnswers} />
+      {Input ? (
+        <Input answers={answers} onChange={changeAnswers} />
+      ) : (
+        <MeasurementFields form={form} names={names} />
       )}
       {discardDialog}
     </Screen>
