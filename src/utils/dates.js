@@ -58,6 +58,16 @@ export function getMonth(date) {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
+export function getPreviousMonth(month) {
+  return getMonth(addDays(`${month}-01`, -1));
+}
+
+/** Returns every date of the 'YYYY-MM' `month`. */
+export function listMonthDates(month) {
+  const length = dayjs(month).daysInMonth();
+  return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
+}
+
 /** Returns the minutes from midnight to `time`. */
 export function getMinuteOfDay(time) {
   const [hours, minutes] = time.split(':').map(Number);

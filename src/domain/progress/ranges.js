@@ -45,14 +45,15 @@ export function calculateMean(samples, fieldName) {
 
 /**
  * Returns one point per bucket that has `samples`: the bucket's dates, its `bucketIndex`, and the
- * mean of each of `fieldNames`.
+ * mean of each of `fieldNames`. Every sample is within the range.
  */
-export function averageByBucket(samples, buckets, fieldNames) {
+export function averageByBucket(samples, { buckets, bucketUnit }, fieldNames) {
+  const getBucketKey = BUCKET_KEY_GETTERS[bucketUnit];
+  const samplesByKey = groupBy(samples, ({ date }) => getBucketKey(date));
+
   return buckets.flatMap((bucket, bucketIndex) => {
-    const bucketSamples = samples.filter(
-      ({ date }) => date >= bucket.startDate && date <= bucket.endDate,
-    );
-    if (bucketSamples.length === 0) return [];
+    const bucketSamples = samplesByKey[getBucketKey(bucket.startDate)];
+    if (!bucketSamples) return [];
     const means = fieldNames.map((name) => [name, calculateMean(bucketSamples, name)]);
     return { ...bucket, bucketIndex, ...Object.fromEntries(means) };
   });

@@ -36,7 +36,7 @@ test('a date without a sample is not averaged as zero', () => {
     { date: '2026-08-09', value: 6000 },
   ];
 
-  expect(averageByBucket(samples, createRange('programme').buckets, ['value'])).toEqual([
+  expect(averageByBucket(samples, createRange('programme'), ['value'])).toEqual([
     { startDate: '2026-08-03', endDate: '2026-08-09', bucketIndex: 1, value: 5000 },
   ]);
 });

@@ -4,7 +4,7 @@ import { calculateTrendChange } from './trend';
 /** Returns the chart `points` of `trendSamples`, the `latestSample` and the trend's `change`. */
 export function createTrendSeries(trendSamples, range) {
   return {
-    points: averageByBucket(trendSamples, range.buckets, ['value', 'trend']),
+    points: averageByBucket(trendSamples, range, ['value', 'trend']),
     latestSample: trendSamples.at(-1),
     change: calculateTrendChange(trendSamples),
   };
@@ -19,7 +19,7 @@ export function createStepsSeries(samples, range) {
   const averagedSamples = pastSamples.length > 0 ? pastSamples : samples;
   const chartSamples = range.bucketUnit === 'day' ? samples : averagedSamples;
   return {
-    points: averageByBucket(chartSamples, range.buckets, ['value']),
+    points: averageByBucket(chartSamples, range, ['value']),
     dailyMean: samples.length > 0 ? calculateMean(averagedSamples, 'value') : null,
     pastDayCount: pastSamples.length,
   };

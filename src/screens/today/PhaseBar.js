@@ -6,14 +6,15 @@ import { SegmentedProgress } from 'components/SegmentedProgress';
 import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { PHASES } from 'content/phases';
-import { PROGRAMME_WEEK_COUNT, WEEKS_PER_PHASE } from 'domain/programme';
+import { WEEKS_PER_PHASE } from 'domain/programme';
+import { formatPhase, formatWeek } from 'domain/programmeText';
 import { selectCurrentPlan, selectProgrammeWeek } from 'store/programme/selectors';
 import { SPACING } from 'theme/tokens';
 import { clampValue } from 'utils/numbers';
 
 export function PhaseBar() {
   const navigation = useNavigation();
-  const { phase, isMaintenance } = useSelector(selectCurrentPlan);
+  const plan = useSelector(selectCurrentPlan);
   const week = useSelector(selectProgrammeWeek);
 
   return (
@@ -23,14 +24,10 @@ export function PhaseBar() {
       style={styles.bar}
     >
       <View style={styles.labels}>
-        <Text variant="secondaryStrong">
-          {isMaintenance ? 'Maintenance' : `Phase ${phase} · ${PHASES[phase - 1].name}`}
-        </Text>
+        <Text variant="secondaryStrong">{formatPhase(plan)}</Text>
         <View style={styles.week}>
           <Text variant="secondary" color="textSecondary">
-            {week > PROGRAMME_WEEK_COUNT
-              ? `Week ${week}`
-              : `Week ${week} of ${PROGRAMME_WEEK_COUNT}`}
+            {formatWeek(week)}
           </Text>
           <Icon name="chevron-forward" color="textSecondary" size={16} />
         </View>

@@ -1,8 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { calculateDayTarget, findRecentExcesses } from 'domain/rebalance';
-import { getPartitionName } from 'store/persistence/keys';
+import { createDayTarget, listDayBalances } from 'domain/rebalance';
 import { selectCurrentPlan, selectPlans, selectProfile } from 'store/programme/selectors';
-import { addDays, getMonth } from 'utils/dates';
+import { getMonth, getPreviousMonth, listMonthDates } from 'utils/dates';
 
 const NO_ENTRIES = {};
 
@@ -18,48 +17,41 @@ const sumKcalByDate = weakMapMemoize((partition) => {
   return kcalByDate;
 });
 
-function getEatenKcal(partitions, date) {
-  return sumKcalByDate(partitions[getPartitionName(date)] ?? NO_ENTRIES)[date] ?? 0;
-}
-
-/** Returns the same mutable object whenever its arguments are identical. */
-const getCacheEntry = weakMapMemoize(() => ({}));
-
-/**
- * Returns the parameters of the rebalance for `date`. Its checkpoint is the first day of a month,
- * and is computed again only when `plans` or the logs of an earlier month change.
- */
-function createRebalanceInput(partitions, plans, date) {
-  const month = getMonth(addDays(date, -1));
-  const checkpointDate = `${month}-01`;
-
-  function getExcesses() {
-    const earlierPartitions = Object.keys(partitions)
-      .filter((name) => name < month)
-      .map((name) => partitions[name]);
-    const entry = getCacheEntry(plans, month, ...earlierPartitions);
-    entry.excesses ??= findRecentExcesses(createRebalanceInput(partitions, plans, checkpointDate));
-    return entry.excesses;
-  }
-
-  return {
-    date,
+const calculateMonthBalances = weakMapMemoize((plans, month, partition, previousBalances) =>
+  listDayBalances({
+    dates: listMonthDates(month),
     plans,
-    getEatenKcal: (pastDate) => getEatenKcal(partitions, pastDate),
-    checkpoint: { date: checkpointDate, getExcesses },
-  };
-}
+    eatenKcalByDate: sumKcalByDate(partition),
+    previousBalances,
+  }),
+);
 
-/** Returns the kcal of the approved MealLogs of `date`. */
-export function selectEatenKcal(state, date) {
-  return getEatenKcal(selectMealLogPartitions(state), date);
+/** A change to a month's logs recalculates that month and later ones only. */
+const getMonthBalances = weakMapMemoize((partitions, plans, month) => {
+  const previousMonth = getPreviousMonth(month);
+  // A month without logs has no excess to carry over.
+  const previousBalances =
+    partitions[previousMonth] && getMonthBalances(partitions, plans, previousMonth);
+  return calculateMonthBalances(plans, month, partitions[month] ?? NO_ENTRIES, previousBalances);
+});
+
+/** @returns {import('domain/rebalance').DayBalance} */
+export function selectDayBalance(state, date) {
+  const balances = getMonthBalances(
+    selectMealLogPartitions(state),
+    selectPlans(state),
+    getMonth(date),
+  );
+  return balances.find((balance) => balance.date === date);
 }
 
 /** Returns the DayTarget of `date`, or null if the plan of that date has no `baseKcal`. */
-export const selectDayTarget = createSelector(
-  [selectMealLogPartitions, selectPlans, (_state, date) => date],
-  (partitions, plans, date) => calculateDayTarget(createRebalanceInput(partitions, plans, date)),
-);
+export const selectDayTarget = createSelector([selectDayBalance], createDayTarget);
+
+/** Returns the kcal of the approved MealLogs of `date`. */
+export function selectEatenKcal(state, date) {
+  return sumKcalByDate(selectMealLogPartitions(state)[getMonth(date)] ?? NO_ENTRIES)[date] ?? 0;
+}
 
 /** Returns whether the current plan has a target and the safety question is answered. */
 export function selectIsFoodSetUp(state) {

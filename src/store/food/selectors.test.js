@@ -3,7 +3,7 @@ import * as rebalance from 'domain/rebalance';
 import { selectPlans } from 'store/programme/selectors';
 import { updateProgramme } from 'store/programme/thunks';
 import { saveRecord, saveRecords } from 'store/records/thunks';
-import { addDays } from 'utils/dates';
+import { addDays, listDates } from 'utils/dates';
 import { createTestStore, TEST_DATE } from '../../../dev/testing/testStore';
 import { deleteMealLog, updateMealLog } from './mealLogs';
 import { selectDayTarget, selectEatenKcal } from './selectors';
@@ -79,7 +79,7 @@ test('a past day keeps its target after the plan changes', () => {
   expect([-1, 0].map(getKcalTarget)).toEqual([1600, 1790]);
 });
 
-test('monthly checkpoints give the same target as an unbounded lookback', () => {
+test('monthly caching gives the same target as one pass over the history', () => {
   const kcalTotal = fc.oneof(
     { weight: 60, arbitrary: fc.integer({ min: 1600, max: 1700 }) },
     { weight: 1, arbitrary: fc.constantFrom(0, 2400) },
@@ -91,17 +91,23 @@ test('monthly checkpoints give the same target as an unbounded lookback', () => 
       saveHistory(kcalTotals);
       const state = store.getState();
       const date = addDays(TEST_DATE, dayOffset);
-      const getEatenKcal = (pastDate) => selectEatenKcal(state, pastDate);
-
-      expect(selectDayTarget(state, date)).toEqual(
-        rebalance.calculateDayTarget({ date, plans: selectPlans(state), getEatenKcal }),
+      const dates = listDates(addDays(TEST_DATE, -kcalTotals.length), date);
+      const eatenKcalByDate = Object.fromEntries(
+        dates.map((day) => [day, selectEatenKcal(state, day)]),
       );
+      const balances = rebalance.listDayBalances({
+        dates,
+        plans: selectPlans(state),
+        eatenKcalByDate,
+      });
+
+      expect(selectDayTarget(state, date)).toEqual(rebalance.createDayTarget(balances.at(-1)));
     }),
     { seed: 1, numRuns: 60 },
   );
 });
 
-test('an edit in an earlier month invalidates the checkpoint', () => {
+test('an edit in an earlier month recalculates later months', () => {
   saveHistory(Array(120).fill(1650));
   expect(getKcalTarget(0)).toBe(1600);
 
@@ -110,15 +116,13 @@ test('an edit in an earlier month invalidates the checkpoint', () => {
   expect(getKcalTarget(0)).toBe(1450);
 });
 
-test('a new log replays no earlier month', () => {
-  const findRecentExcesses = jest.spyOn(rebalance, 'findRecentExcesses');
+test('a new log recalculates only its own month', () => {
   saveHistory(Array(120).fill(1650));
   getKcalTarget(0);
-  expect(findRecentExcesses).toHaveBeenCalled();
-  findRecentExcesses.mockClear();
+  const listDayBalances = jest.spyOn(rebalance, 'listDayBalances');
 
   saveLog(0, 500);
   getKcalTarget(0);
 
-  expect(findRecentExcesses).not.toHaveBeenCalled();
+  expect(listDayBalances.mock.calls.map(([{ dates }]) => dates[0])).toEqual(['2027-01-01']);
 });

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { calculateAdherence } from 'domain/progress/adherence';
-import { selectDayTarget, selectEatenKcal } from 'store/food/selectors';
+import { selectDayBalance, selectEatenKcal } from 'store/food/selectors';
 import { selectPlanForDate, selectProfile } from 'store/programme/selectors';
 import { selectRecordsOnDate } from 'store/records/selectors';
 import { selectHasFluidLimit, selectWaterTotalMl } from 'store/water/selectors';
@@ -28,7 +28,7 @@ export const selectAdherence = createSelector(
         sessionLogs: sessionLogsByDate[date] ?? [],
         mealLogs: selectRecordsOnDate(state, 'mealLogs', date),
         eatenKcal: selectEatenKcal(state, date),
-        targetKcal: selectDayTarget(state, date)?.kcalTarget ?? null,
+        targetKcal: selectDayBalance(state, date).kcalTarget,
         waterMl: selectWaterTotalMl(state, date),
       }));
     return calculateAdherence(days, {
