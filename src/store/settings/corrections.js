@@ -9,7 +9,7 @@ import { getLocalDate } from 'utils/dates';
  * An edit of her details, in the form of the argument of `updateProgramme`.
  * @typedef {object} Correction
  * @property {Partial<import('domain/types').Profile>} profileChanges
- * @property {{ weightKg: number }} [planChanges]
+ * @property {Partial<import('domain/types').Plan>} [planChanges]
  */
 
 /** Returns her latest weight in kilograms, or else the plan's, which may be null. */
