@@ -9,7 +9,6 @@ const SHARED_COLORS = {
   water: '#0284C7',
   steps: '#059669',
   tension: '#F9735B',
-  scrim: 'rgba(15, 23, 42, 0.55)',
   transparent: 'transparent',
 };
 
@@ -35,6 +34,7 @@ export const LIGHT_COLORS = {
   tensionTint: '#FFF1ED',
   waterTint: '#DFF1FD',
   mealBackdrop: '#FFEDE3',
+  scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
 export const DARK_COLORS = {
@@ -59,4 +59,5 @@ export const DARK_COLORS = {
   tensionTint: '#3D2622',
   waterTint: '#17344A',
   mealBackdrop: '#3A2C27',
+  scrim: 'rgba(0, 0, 0, 0.75)',
 };

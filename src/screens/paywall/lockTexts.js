@@ -8,7 +8,7 @@ export const LOCK_TEXTS = {
   subscriptionEnded: {
     icon: 'refresh-outline',
     title: 'Pick up where you left off',
-    message: 'Your records are all here. Subscribe to carry on.',
+    message: 'Your records are all still here.',
   },
   signedOut: {
     icon: 'person-outline',
