@@ -55,6 +55,15 @@ test.describe('subscription', () => {
     await app.capture('account-active');
   });
 
+  test('a renewal that passed offline is not called expired', async ({ app }) => {
+    await app.setDevValues({ isOffline: true });
+
+    await app.returnAt('2027-02-10T09:00');
+
+    await expect(app.getText('It was due to renew on 8 February.')).toBeVisible();
+    await app.capture('account-unconfirmed');
+  });
+
   test('a cancelled subscription shows its last day', async ({ app }) => {
     await cancelInStore(app);
 
@@ -109,6 +118,22 @@ test.describe('deletion', () => {
 
     await expect(app.getButton('I already have an account')).toBeVisible();
     expect(await app.readStorage('records/')).toEqual({});
+  });
+
+  test('the second tap of a double tap cannot confirm the deletion', async ({ app }) => {
+    await openAccount(app);
+
+    const isConfirmationReachable = await app.getButton('Delete account').evaluate(async (row) => {
+      row.click();
+      await new Promise(requestAnimationFrame);
+      const button = [...document.querySelectorAll('button')].find(
+        ({ textContent }) => textContent === 'Delete everything',
+      );
+      const { x, y, width, height } = button.getBoundingClientRect();
+      return button.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    });
+
+    expect(isConfirmationReachable).toBe(false);
   });
 
   test('a deleted account cannot sign in', async ({ app, request }) => {

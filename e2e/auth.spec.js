@@ -54,8 +54,7 @@ test('a request that gets no response offers Retry', async ({ app, page }) => {
   await submitSignUp(app, { email: createEmail() });
   await requestPromise;
 
-  await page.clock.fastForward(15_000);
-  await expect(app.getText('That took too long.')).toBeVisible();
+  await app.fastForwardUntil('That took too long.');
   await app.tap('Retry');
 
   await expect(app.getButton('Confirm and start free month')).toBeVisible();
@@ -118,4 +117,16 @@ test('after a 401, signing in to delete returns to the deletion', async ({ app }
   await submitSignIn(app, { email: await readAccountEmail(app) });
 
   await expect(app.getButton('Delete everything')).toBeVisible();
+});
+
+test('signing out removes an Undo that would restore the account’s record', async ({ app }) => {
+  await app.open({ scenario: 'subscribed' });
+  await app.tap('Mark first meal eaten');
+  await app.openTab('Account');
+
+  await app.getButton('Sign out').dispatchEvent('click');
+  await app.tapInDialog('Sign out');
+  await app.getButton('I already have an account').waitFor();
+
+  expect(await app.getButton('Undo').count()).toBe(0);
 });

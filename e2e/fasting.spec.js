@@ -83,3 +83,21 @@ test('the snack and the next meal time a fast across a clock change', async ({ a
   await app.tap(/^Fasting:/);
   await expect(app.getText('Fasted for 11 h', { exact: true })).toBeVisible();
 });
+
+test('with advice to limit fluids, nothing prompts her to fast or drink', async ({ app }) => {
+  await app.open({ scenario: 'subscribed' });
+  await app.openTab('Account');
+  await app.tap(/^About you/);
+  await app.tap(/^Your health/);
+  await app.page.getByRole('checkbox', { name: 'limit fluids' }).click();
+  await app.tap('Save');
+  await app.reload();
+  await expect(app.getText(/fast\b|2,000/)).toHaveCount(0);
+  await app.capture('today-health-condition');
+
+  await app.tap(/^Meal times:/);
+
+  await expect(app.getText('Meal times')).toBeVisible();
+  await expect(app.getButton('Start fast')).toHaveCount(0);
+  await app.capture('fasting-health-condition');
+});

@@ -61,9 +61,8 @@ test('Today rolls over when midnight passes with the screen open', async ({ app,
   await app.open({ scenario: 'subscribed', time: '2027-01-08T23:55' });
   await logBottle(app);
 
-  await page.clock.fastForward('06:00');
+  await app.fastForwardUntil(/^Saturday,? 9 January$/);
 
-  await expect(app.getText(/^Saturday,? 9 January$/)).toBeVisible();
   await expect(app.getButton(/^Water: 0 ml/)).toBeVisible();
 });
 
@@ -106,4 +105,34 @@ test('after 10 weeks away, the week has kept counting and the plan is unchanged'
 
   await expect(app.getButton(/^Phase 1 · Ease in Week 12 of 24/)).toBeVisible();
   await app.capture('today-after-ten-weeks');
+});
+
+test('food search left open overnight logs to the new day', async ({ app }) => {
+  await app.open({ scenario: 'subscribed' });
+  await app.openTab('Food');
+  await app.tap('Add food');
+  await app.getText('What did you have?').waitFor();
+
+  await app.returnAt('2027-01-09T08:00');
+  await app.page.getByRole('textbox').pressSequentially('banana');
+  await app.tap(/^Banana \d/);
+  await app.tap('Add');
+
+  await expect.poll(() => app.readRecords('mealLogs')).toMatchObject([{ date: '2027-01-09' }]);
+});
+
+test.describe('with a record that cannot be rendered', () => {
+  test.use({ expectedConsolePattern: /TypeError/ });
+
+  test('the error boundary offers to try again', async ({ app, page }) => {
+    await app.open({ scenario: 'onboarded' });
+    const key = 'records/profile/undated';
+    const text = (await app.readStorage(key))[key];
+    await writeItem(page, key, text.replace('walkSubstitutions', 'unknownField'));
+
+    await app.reload();
+
+    await expect(app.getButton('Try again')).toBeVisible();
+    await app.capture('crash');
+  });
 });

@@ -41,8 +41,8 @@ test('the first visit asks for her details and explains the target', async ({ ap
   await app.tap('See my meals');
   await expect(app.getText('0 of 1,970 kcal')).toBeVisible();
   await expect
-    .poll(() => app.readRecords('profile'))
-    .toMatchObject([{ heightCm: 162.56, avoidedFoods: ['fish'], healthConditions: [] }]);
+    .poll(() => app.readProfile())
+    .toMatchObject({ heightCm: 162.56, avoidedFoods: ['fish'], healthConditions: [] });
   expect(await app.readRecords('healthSamples')).toMatchObject([{ type: 'weight', value: 93.5 }]);
 
   await app.chooseOption('Friday 8 January');

@@ -6,10 +6,6 @@ async function openSetting(app, rowName, scenario = 'subscribed') {
   await app.tap(rowName);
 }
 
-async function readProfile(app) {
-  return (await app.readRecords('profile'))[0];
-}
-
 async function readCurrentPlan(app) {
   return (await app.readRecords('plans')).find(({ id }) => id === '2027-01-08');
 }
@@ -39,7 +35,7 @@ test('her answers can be changed while locked', async ({ app }) => {
 
   await expect(app.getText('Neck, shoulders and lower back')).toBeVisible();
   await expect
-    .poll(() => readProfile(app))
+    .poll(() => app.readProfile())
     .toMatchObject({ minutesPerDay: 20, windowStart: '09:30', avoidedFoods: ['nuts'] });
 });
 
@@ -104,7 +100,7 @@ test('comfort settings are saved to her profile', async ({ app }) => {
   await getSwitch(app, 'Walk instead of rowing').click();
 
   await expect
-    .poll(() => readProfile(app))
+    .poll(() => app.readProfile())
     .toMatchObject({ avoidedDemands: ['kneeling'], walkSubstitutions: ['row'] });
   await app.capture('comfort');
 });

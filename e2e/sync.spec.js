@@ -97,7 +97,7 @@ test.describe('when another account signs in over an unsynced change', () => {
   });
 
   test('switching clears the phone', async ({ app }) => {
-    await app.tap('Discard and switch');
+    await app.tap('Clear and switch');
 
     await expect(app.getText('How old are you?')).toBeVisible();
     expect(await app.readStorage('records/')).toEqual({});

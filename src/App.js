@@ -6,7 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { ErrorBoundary } from 'components/ErrorBoundary';
 import { SystemBars } from 'components/SystemBars';
-import { ToastHost } from 'components/Toast';
+import { hideToast, ToastHost } from 'components/Toast';
 import { ServicesContext, useServices } from 'context/ServicesContext';
 import { ThemeProvider } from 'context/ThemeContext';
 import { useDeviceEvents } from 'hooks/useDeviceEvents';
@@ -35,7 +35,9 @@ function AppContent() {
   }, [dispatch]);
 
   useEffect(() => {
-    if (!isLoading) SplashScreen.hide();
+    // A wipe reloads the app. An Undo from before it would restore the previous account's record.
+    if (isLoading) hideToast();
+    else SplashScreen.hide();
   }, [isLoading]);
 
   return (

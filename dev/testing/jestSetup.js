@@ -8,3 +8,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Component tests dispatch events without hit testing, so they have no use for mount delays.
+jest.mock('hooks/useHasElapsed', () => ({ useHasElapsed: () => true }));

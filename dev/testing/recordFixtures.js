@@ -1,5 +1,6 @@
 import { loadAllPartitions } from 'store/persistence/loading';
 import { selectAllRecords } from 'store/records/selectors';
+import { syncRecords } from 'store/sync/thunks';
 import { launchStore, TEST_DATE } from './testStore';
 
 export function createWaterLog(fields) {
@@ -29,4 +30,35 @@ export async function listKillStates({ storage }, operation) {
   await operation();
   spies.forEach((spy) => spy.mockRestore());
   return states;
+}
+
+export function createPage(fields) {
+  return {
+    cursor: 100,
+    hasMore: false,
+    isCursorReset: false,
+    changes: [],
+    rejectedChanges: [],
+    ...fields,
+  };
+}
+
+export function createServerChange(collection, data) {
+  return {
+    collection,
+    id: data.id,
+    date: data.date,
+    updatedAt: 1,
+    deviceId: 'other',
+    isDeleted: false,
+    data,
+  };
+}
+
+/** Syncs once, with a server that returns `records` of `collection` from another phone. */
+export function receiveRecords({ store, services }, collection, records) {
+  services.api.syncRecords.mockResolvedValueOnce(
+    createPage({ changes: records.map((record) => createServerChange(collection, record)) }),
+  );
+  return store.dispatch(syncRecords());
 }

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { mergeProfileRecords } from '../../src/domain/profile';
 import { captureState } from './capture';
 import { API_URL } from './settings';
 
@@ -97,6 +98,14 @@ export class AppDriver {
     await this.setDevValues({ clockOffsetMs: clockOffsetMs + durationMs });
   }
 
+  /** Fires timers a minute at a time until `text` shows. It needs `page.clock.install()`. */
+  fastForwardUntil(text) {
+    return expect(async () => {
+      await this.page.clock.fastForward('01:00');
+      expect(await this.getText(text).count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [100] });
+  }
+
   setForeground(isForeground) {
     return this.page.evaluate(
       (value) => {
@@ -136,6 +145,10 @@ export class AppDriver {
       .flatMap((text) => Object.values(JSON.parse(text)))
       .filter((entry) => !entry.isDeleted)
       .map((entry) => entry.data);
+  }
+
+  async readProfile() {
+    return mergeProfileRecords(await this.readRecords('profile'));
   }
 
   /** Audits the current screen, and saves pictures of it under `npm run screenshots`. */

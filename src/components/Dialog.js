@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from 'context/ThemeContext';
 import { RADIUS, SPACING } from 'theme/tokens';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 
 /** A modal question, visible while mounted. `children` are its actions, above the dismiss button. */
@@ -21,7 +22,11 @@ export function Dialog({ title, message, dismissLabel, onDismiss, children }) {
       onRequestClose={onDismiss}
     >
       <View style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <ScrollView contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
+        <ScrollView
+          contentContainerStyle={styles.scrollContent}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+        >
           <View style={styles.dialog} onAccessibilityEscape={onDismiss}>
             <Text role="heading" variant="heading">
               {title}
@@ -33,6 +38,7 @@ export function Dialog({ title, message, dismissLabel, onDismiss, children }) {
             <Button variant="text" label={dismissLabel} onPress={onDismiss} />
           </View>
         </ScrollView>
+        <DoubleTapGuard />
       </View>
     </Modal>
   );

@@ -51,6 +51,7 @@ export function QuantityField({
             autoFocus={autoFocus && index === 0}
             aria-label={`${label} in ${part.name}`}
             inputMode="decimal"
+            enterKeyHint="done"
             selectTextOnFocus
             unit={part.symbol}
             value={texts[index]}

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { Fragment, useContext } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from 'context/ThemeContext';
 import { SPACING } from 'theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScrollBody } from './ScrollBody';
 
 /**
@@ -25,7 +27,7 @@ export function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoider style={styles.screen}>
       <View
         style={[
           styles.safeArea,
@@ -33,20 +35,22 @@ export function Screen({
         ]}
       >
         {header}
-        <ScrollBody
-          key={contentKey}
-          footer={footer}
-          isScrollable={isScrollable}
-          contentStyle={[
-            !header && styles.withoutHeader,
-            isAboveTabBar && styles.aboveTabBar,
-            contentStyle,
-          ]}
-        >
-          {children}
-        </ScrollBody>
+        <Fragment key={contentKey}>
+          <ScrollBody
+            footer={footer}
+            isScrollable={isScrollable}
+            contentStyle={[
+              !header && styles.withoutHeader,
+              isAboveTabBar && styles.aboveTabBar,
+              contentStyle,
+            ]}
+          >
+            {children}
+          </ScrollBody>
+          {!isAboveTabBar && <DoubleTapGuard />}
+        </Fragment>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { Animated, KeyboardAvoidingView, PanResponder, Pressable, View } from 'react-native';
+import { Animated, PanResponder, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from 'context/ThemeContext';
 import { RADIUS, SPACING } from 'theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
 
@@ -44,7 +46,7 @@ export function Sheet({ title, footer, children }) {
   const { translateY, panHandlers } = useDragToClose(goBack);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoider style={styles.container}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -69,7 +71,8 @@ export function Sheet({ title, footer, children }) {
         </View>
         <ScrollBody footer={footer}>{children}</ScrollBody>
       </Animated.View>
-    </KeyboardAvoidingView>
+      <DoubleTapGuard />
+    </KeyboardAvoider>
   );
 }
 

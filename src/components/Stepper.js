@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from 'theme/tokens';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 /**
  * `valueText` between two buttons. `decrement` and `increment` are IconButton props:
@@ -11,9 +11,9 @@ export function Stepper({ valueText, variant = 'heading', decrement, increment }
   return (
     <View style={styles.row}>
       <IconButton icon="remove" color="primary" backgroundColor="primaryTint" {...decrement} />
-      <Text aria-live="polite" variant={variant} isCentered isTabular style={styles.value}>
+      <LiveText variant={variant} isCentered isTabular style={styles.value}>
         {valueText}
-      </Text>
+      </LiveText>
       <IconButton icon="add" color="primary" backgroundColor="primaryTint" {...increment} />
     </View>
   );

@@ -3,7 +3,7 @@ import { SPACING } from 'theme/tokens';
 import { addMinutesToTime, getMinuteOfDay, MINUTES_PER_HOUR } from 'utils/dates';
 import { formatTime } from 'utils/format';
 import { Stepper } from './Stepper';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 const MINUTE_STEP = 5;
 
@@ -17,9 +17,9 @@ export function TimePicker({ label, time, onChange }) {
 
   return (
     <View role="group" aria-label={label} style={styles.picker}>
-      <Text aria-live="polite" variant="display" isCentered isTabular>
+      <LiveText variant="display" isCentered isTabular>
         {formatTime(time)}
-      </Text>
+      </LiveText>
       <Stepper
         variant="body"
         valueText="Hour"

@@ -1,22 +1,22 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
 import { createStyles } from 'context/ThemeContext';
 import { RADIUS, SHADOW, SIZE, SPACING } from 'theme/tokens';
 import { describeError } from 'utils/errors';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 8000;
-// The second tap of a double tap must not reach an action that appears under the finger.
-const ACTION_DELAY_MS = 500;
 // Clears the tab bar's raised button and a pinned footer.
 const BOTTOM_OFFSET = 96;
 
 /** Shows a brief confirmation, with an optional action such as Undo. */
 export function showToast(message, { actionLabel, onAction } = {}) {
+  // On Android the keyboard would cover the toast.
+  Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(message);
   ToastMessage.show({
     type: 'message',
@@ -35,12 +35,6 @@ export function hideToast() {
 
 function Toast({ message, actionLabel, onAction }) {
   const styles = useStyles();
-  const [isActionEnabled, setIsActionEnabled] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsActionEnabled(true), ACTION_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   function handleAction() {
     hideToast();
@@ -53,12 +47,13 @@ function Toast({ message, actionLabel, onAction }) {
         {message}
       </Text>
       {actionLabel && (
-        <Touchable disabled={!isActionEnabled} onPress={handleAction} style={styles.action}>
+        <Touchable onPress={handleAction} style={styles.action}>
           <Text variant="bodyStrong" color="background">
             {actionLabel}
           </Text>
         </Touchable>
       )}
+      <DoubleTapGuard />
     </View>
   );
 }
@@ -93,5 +88,5 @@ const useStyles = createStyles((colors) => ({
     boxShadow: SHADOW.raised,
   },
   message: { flex: 1, paddingVertical: SPACING.md },
-  action: { justifyContent: 'center', opacity: 1 },
+  action: { justifyContent: 'center' },
 }));

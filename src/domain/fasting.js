@@ -1,6 +1,8 @@
 import { addDays, getLocalDate, MS_PER_DAY, MS_PER_MINUTE } from 'utils/dates';
 import { getWindowTimestamps } from './eatingWindow';
 
+/** A smaller log, such as tea or black coffee, does not interrupt a fast. */
+export const MIN_MEAL_KCAL = 50;
 export const MAX_FAST_DAYS = 3;
 
 /**

@@ -73,7 +73,10 @@ export function createPlan(
     safeguard,
     windowStart,
     windowHours,
-    skippedNarrowingCount: reviewCount - (INITIAL_WINDOW_HOURS - windowHours),
+    // Clearing a health condition restores the window that she had before it.
+    skippedNarrowingCount: hasHealthCondition(profile)
+      ? skippedNarrowingCount
+      : reviewCount - (INITIAL_WINDOW_HOURS - windowHours),
     holdSec: INITIAL_HOLD_SEC + reviewCount * HOLD_SEC_PER_REVIEW,
     cardioMinutes: calculateCardioMinutes(profile, reviewCount),
   };

@@ -74,3 +74,9 @@ test.each([
 
   expect(findPlanForDate(plans, date)).toBe(plans[expectedIndex]);
 });
+
+test('clearing a health condition restores the previous window', () => {
+  const plan = createTestPlan({ healthConditions: ['pregnancy'] }, { reviewCount: 2 });
+
+  expect(createTestPlan({ healthConditions: [] }, plan).windowHours).toBe(10);
+});

@@ -1,4 +1,4 @@
-export const PROFILE_ID = 'profile';
+const PROFILE_ID = 'profile';
 
 /**
  * Returns a profile from the six onboarding `answers`.
@@ -15,6 +15,13 @@ export function createProfile(answers) {
     healthConditions: null,
     ...answers,
   };
+}
+
+/** Returns the Profile among `records` with each ProfileEdit applied, or undefined without one. */
+export function mergeProfileRecords(records) {
+  const profile = records.find(({ id }) => id === PROFILE_ID);
+  const edits = records.filter((record) => record !== profile).map(({ id, value }) => [id, value]);
+  return profile && { ...profile, ...Object.fromEntries(edits) };
 }
 
 /** Returns whether any answer to the safety question was yes. */

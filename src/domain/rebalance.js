@@ -1,3 +1,4 @@
+import { addDays } from 'utils/dates';
 import { formatDate, formatList, formatNumber } from 'utils/format';
 import { sumBy } from 'utils/numbers';
 
@@ -35,7 +36,8 @@ function calculateReduction(plan, excessDays) {
   return { requestedKcal, appliedKcal };
 }
 
-function calculateDayBalance({ date, plan, eatenKcal }, previousDays) {
+function calculateDayBalance({ date, plans, eatenKcal }, previousDays) {
+  const plan = findPlanForDate(plans, date);
   if (plan.baseKcal === null || plan.safeguard) {
     return {
       date,
@@ -50,7 +52,12 @@ function calculateDayBalance({ date, plan, eatenKcal }, previousDays) {
   const reduction = calculateReduction(plan, excessDays);
   const kcalTarget = plan.baseKcal - reduction.appliedKcal;
   const surplusKcal = eatenKcal - kcalTarget;
-  const excessKcal = surplusKcal > EXCESS_THRESHOLD_KCAL ? surplusKcal : 0;
+  // On the day of a review she may have eaten to the previous plan before confirming the new one.
+  const isReviewDay = plan.reviewCount > 0 && plan.phaseStartDate === date;
+  const allowanceKcal = isReviewDay
+    ? Math.max(0, (findPlanForDate(plans, addDays(date, -1)).baseKcal ?? 0) - plan.baseKcal)
+    : 0;
+  const excessKcal = surplusKcal - allowanceKcal > EXCESS_THRESHOLD_KCAL ? surplusKcal : 0;
   return { date, kcalTarget, excessKcal, excessDays, reduction };
 }
 
@@ -62,7 +69,7 @@ function calculateDayBalance({ date, plan, eatenKcal }, previousDays) {
 export function listDayBalances({ dates, plans, eatenKcalByDate, previousBalances = [] }) {
   const balances = [...previousBalances];
   for (const date of dates) {
-    const day = { date, plan: findPlanForDate(plans, date), eatenKcal: eatenKcalByDate[date] ?? 0 };
+    const day = { date, plans, eatenKcal: eatenKcalByDate[date] ?? 0 };
     balances.push(calculateDayBalance(day, balances.slice(-REBALANCE_DAY_COUNT)));
   }
   return balances.slice(previousBalances.length);

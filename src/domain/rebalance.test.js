@@ -99,3 +99,21 @@ test('equals a reference implementation on random histories', () => {
 
   fc.assert(property, { seed: 1 });
 });
+
+test.each([
+  [1600, 1480],
+  [1780, 1380],
+])(
+  'eating %i on the day of a review from 1,600 to 1,480 makes the next day %i',
+  (eatenKcal, expected) => {
+    const reviewedPlan = {
+      ...PLAN,
+      effectiveDate: START_DATE,
+      phaseStartDate: START_DATE,
+      reviewCount: 1,
+      baseKcal: 1480,
+    };
+
+    expect(listTargetKcal([eatenKcal], [PLAN, reviewedPlan])[1]).toBe(expected);
+  },
+);

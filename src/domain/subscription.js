@@ -15,12 +15,14 @@ export function getTrialReminderDate(trialEndsAt) {
   return addDays(getLocalDate(trialEndsAt), -TRIAL_REMINDER_LEAD_DAYS);
 }
 
-/** @returns {'none' | 'trial' | 'active' | 'cancelled' | 'expired'} */
+/** @returns {'none' | 'trial' | 'active' | 'unconfirmed' | 'cancelled' | 'expired'} */
 export function getSubscriptionStatus(entitlement, now) {
   if (entitlement === null) return 'none';
+  const { active, willRenew, inTrial, expiresAt } = entitlement;
+  if (active && willRenew && expiresAt !== null && now >= expiresAt) return 'unconfirmed';
   if (!isEntitlementActive(entitlement, now)) return 'expired';
-  if (!entitlement.willRenew) return 'cancelled';
-  return entitlement.inTrial && now < entitlement.expiresAt ? 'trial' : 'active';
+  if (!willRenew) return 'cancelled';
+  return inTrial ? 'trial' : 'active';
 }
 
 /** Returns whether a trial that will convert to a paid plan has reached its reminder date. */

@@ -1,7 +1,7 @@
 // The records that the app stores and syncs. Dates, times and timestamps: see utils/dates.js.
 
 /**
- * Collection `profile`; one record.
+ * Collection `profile`; one record, written at onboarding.
  * @typedef {object} Profile
  * @property {'profile'} id
  * @property {'45-54' | '55-64' | '65+'} ageBand
@@ -17,6 +17,12 @@
  * @property {number | null} heightCm
  * @property {('meat' | 'fish' | 'dairy' | 'gluten' | 'nuts' | 'egg')[]} avoidedFoods
  * @property {HealthCondition[] | null} healthConditions Null until the safety question is answered.
+ */
+
+/**
+ * Collection `profile`. Each later change is its own record, so that edits of different fields on
+ * two phones both survive a sync.
+ * @typedef {{ id: keyof Profile, value: unknown }} ProfileEdit
  */
 
 /** @typedef {'diabetesMedication' | 'eatingDisorder' | 'pregnancy' | 'fluidLimit' | 'noDieting'} HealthCondition */

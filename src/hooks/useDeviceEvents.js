@@ -32,6 +32,8 @@ export function useDeviceEvents() {
 
     tickClock();
     const subscription = AppState.addEventListener('change', (appState) => {
+      // iOS is inactive under Control Centre and permission prompts, with the app still open.
+      if (appState === 'inactive') return;
       tickClock();
       dispatch(appState === 'active' ? appForegrounded() : appBackgrounded());
     });

@@ -22,7 +22,7 @@ export function useFormExit(isDirty = false, { goToPreviousStep = null } = {}) {
   function finishForm(action) {
     if (isFinishedRef.current) return;
     isFinishedRef.current = true;
-    action();
+    action?.();
     navigation.goBack();
   }
 

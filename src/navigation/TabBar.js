@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from 'components/Icon';
 import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
@@ -11,6 +11,8 @@ const TAB_ICONS = {
   Progress: 'stats-chart',
   Account: 'person',
 };
+// iOS has no trait for a tab, and VoiceOver would not announce it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const QUICK_LOG_BORDER_WIDTH = 5;
 const QUICK_LOG_SIZE = SIZE.button + 2 * QUICK_LOG_BORDER_WIDTH;
 
@@ -26,7 +28,7 @@ export function TabBar({ state, navigation, insets, onQuickLog }) {
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={[styles.tab, index === state.routes.length / 2 && styles.afterQuickLog]}

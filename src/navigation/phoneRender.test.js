@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { App } from 'App';
 import { searchFoods } from 'domain/foodSearch';
@@ -146,7 +146,9 @@ test.each(['onboarded', 'locked', 'first-day', 'week-6'])(
     await launchApp(scenario);
 
     for (const name of TAB_NAMES) {
-      await runWithTimers(() => fireEvent.press(screen.getByRole('tab', { name })));
+      await runWithTimers(() =>
+        fireEvent.press(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name })),
+      );
       sendChartLayoutEvents();
       expectRouteRendered(name);
     }

@@ -27,6 +27,8 @@ const OPTIONS_BY_PRESENTATION = {
 export function getScreenOptions({ presentation, isMotionReduced }) {
   return {
     headerShown: false,
+    // Without this, a route that follows a sheet is presented as a modal.
+    presentation: 'card',
     cardStyle: { flex: 1 },
     ...OPTIONS_BY_PRESENTATION[presentation],
     ...(isMotionReduced && { animation: 'none' }),

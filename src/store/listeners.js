@@ -1,5 +1,6 @@
 import { startAccountListeners } from './account/listeners';
 import { startFastingListeners } from './fasting/listeners';
+import { startFoodListeners } from './food/listeners';
 import { startHealthListeners } from './health/listeners';
 import { startPersistenceListeners } from './persistence/listeners';
 import { startPhotoListeners } from './photos/listeners';
@@ -12,6 +13,7 @@ import { startSyncListeners } from './sync/listeners';
 export const ALL_LISTENERS = [
   startAccountListeners,
   startFastingListeners,
+  startFoodListeners,
   startHealthListeners,
   startPersistenceListeners,
   startPhotoListeners,

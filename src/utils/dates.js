@@ -13,6 +13,7 @@ export const DAYS_PER_WEEK = 7;
 export const MS_PER_MINUTE = SECONDS_PER_MINUTE * MS_PER_SECOND;
 export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
 export const MS_PER_DAY = HOURS_PER_DAY * MS_PER_HOUR;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 
 /** Returns the date of `timestamp` in the device's time zone. */

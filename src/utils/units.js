@@ -74,6 +74,11 @@ function roundToDigits(value, fractionDigits) {
   return Number(value.toFixed(fractionDigits));
 }
 
+/** '5.4' feet often means 5 ft 4 in, and '10 st 147 lb' is one weight entered twice. */
+function isAmbiguous([major, minor]) {
+  return !Number.isInteger(major.count) || (major.count > 0 && minor.count >= major.size);
+}
+
 /**
  * Returns the metric value of `texts`, one per part of `unit`, or null when it is not a number in
  * the unit's range. A part may end in its own symbol, and an empty second part counts as 0.
@@ -88,8 +93,7 @@ export function parseQuantity(texts, unit) {
     return { size, count: index > 0 && text === '' ? 0 : parseDecimal(text) };
   });
   if (amounts.some(({ count }) => count === null)) return null;
-  // '5.4' feet is ambiguous: it often means 5 ft 4 in.
-  if (parts.length > 1 && !Number.isInteger(amounts[0].count)) return null;
+  if (parts.length > 1 && isAmbiguous(amounts)) return null;
 
   const total = sumBy(amounts, ({ count, size }) => count * size);
   const metricValue = roundToDigits(total * metricFactor, STORED_FRACTION_DIGITS);
@@ -128,7 +132,10 @@ export function describeAcceptedRange(unit) {
   const [minText, maxText] = [Math.ceil(min / metricFactor), Math.floor(max / metricFactor)].map(
     (total) => formatParts(splitIntoParts(total, parts), unit),
   );
-  const subject = parts.length > 1 ? `whole ${parts[0].name}, then ${parts[1].name},` : 'a number';
+  const subject =
+    parts.length > 1
+      ? `whole ${parts[0].name}, then ${parts[1].name} under ${parts[0].size},`
+      : 'a number';
   return `Enter ${subject} from ${minText} to ${maxText}.`;
 }
 

@@ -52,6 +52,7 @@ describe('parseQuantity', () => {
     [['5001'], 'kcal'],
     [['100001'], 'steps'],
     [['', '4'], 'ft'],
+    [['10', '147'], 'st'],
   ])('rejects %j in %s', (texts, unit) => {
     expect(parseQuantity(texts, unit)).toBeNull();
   });

@@ -1,6 +1,7 @@
 import { getMinuteOfDay, MINUTES_PER_HOUR } from 'utils/dates';
 import { sumBy } from 'utils/numbers';
 
+import { MIN_MEAL_KCAL } from '../fasting';
 import { hasHealthCondition } from '../profile';
 import { EXCESS_THRESHOLD_KCAL } from '../rebalance';
 import { isSameScheduledSession, listScheduledSessions } from '../sessions/schedule';
@@ -10,8 +11,6 @@ import { WATER_TARGET_ML } from '../water';
 const MIN_LOGGED_KCAL_FRACTION = 0.75;
 /** A meal's time is when it was logged, which can be later than when it was eaten. */
 const WINDOW_TOLERANCE_MINUTES = 30;
-/** A smaller log, such as tea or black coffee, is allowed outside the window. */
-const MIN_MEAL_KCAL = 50;
 
 /**
  * @typedef {object} AdherenceDay

@@ -4,6 +4,7 @@ import { formatWeight } from 'utils/units';
 import { MIN_DAILY_KCAL } from '../calories';
 import { getWindowClose } from '../eatingWindow';
 import { createPlan } from '../plans';
+import { hasHealthCondition } from '../profile';
 import { PHASE_COUNT } from '../programme';
 
 /**
@@ -18,6 +19,7 @@ export function proposePlan({ profile, plan, date, latestWeightKg, prefersMainte
     effectiveDate: date,
     phaseStartDate: date,
     reviewCount,
+    skippedNarrowingCount: plan.skippedNarrowingCount + (hasHealthCondition(profile) ? 1 : 0),
     weightKg: latestWeightKg ?? plan.weightKg,
     isMaintenance: reviewCount === PHASE_COUNT && prefersMaintenance,
   });

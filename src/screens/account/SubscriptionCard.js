@@ -19,6 +19,7 @@ import { formatDate } from 'utils/format';
 const PILLS = {
   trial: { label: 'Free month', tone: 'primary' },
   active: { label: 'Active', tone: 'success' },
+  unconfirmed: { label: 'Renewing', tone: 'primary' },
   cancelled: { label: 'Cancelled', tone: 'notice' },
   expired: { label: 'Expired', tone: 'notice' },
 };
@@ -29,6 +30,8 @@ function describeSubscription({ status, entitlement, now }) {
   if (expiresAt === null) return 'Your store’s subscription page has the details.';
 
   const dateText = formatDate(getLocalDate(expiresAt));
+  if (status === 'unconfirmed')
+    return `It was due to renew on ${dateText}. Connect so that we can check with the store.`;
   if (status === 'expired') return `Ended on ${dateText}. Your records are all still here.`;
   if (status === 'cancelled')
     return `You keep everything until ${dateText}, with nothing more to pay.`;
@@ -59,6 +62,7 @@ export function SubscriptionCard() {
     none: subscribeAction,
     trial: cancelAction,
     active: cancelAction,
+    unconfirmed: cancelAction,
     cancelled: { label: 'Manage subscription', onPress: openManagement },
     expired: subscribeAction,
   };

@@ -11,10 +11,16 @@ import { formatCount } from 'utils/format';
 
 const FIRST_AUTH_ROUTE_NAMES = ['SignIn', 'SignUp'];
 
+function describeConflict({ email, unsyncedCount }) {
+  if (unsyncedCount === 0)
+    return `The records on this phone belong to ${email}. They stay saved in that account, and switching clears them from this phone.`;
+  return `This phone has ${formatCount(unsyncedCount, 'change')} not yet saved to ${email}. Switching clears this phone. To keep everything, go back and sign in with that address.`;
+}
+
 /**
  * Signs in with the `Session` that `requestSession(formValues)` resolves with. Returns the
- * `submission`, and a `warningDialog` to render, which appears when signing in would discard
- * another account's unsynced changes.
+ * `submission`, and a `warningDialog` to render, which appears when signing in would clear
+ * another account's records from this phone.
  */
 export function useAuthentication(requestSession, { isNewAccount = false } = {}) {
   const store = useStore();
@@ -41,10 +47,8 @@ export function useAuthentication(requestSession, { isNewAccount = false } = {})
 
   const submission = useAsyncAction(async (formValues) => {
     const session = await requestSession(formValues);
-    const hasOtherOwner = selectHasOtherOwner(store.getState(), session.user);
-    const unsyncedCount = hasOtherOwner ? await dispatch(countUnsyncedChanges()) : 0;
-
-    if (unsyncedCount > 0) {
+    if (selectHasOtherOwner(store.getState(), session.user)) {
+      const unsyncedCount = await dispatch(countUnsyncedChanges());
       const { email } = selectUser(store.getState());
       const isConfirmed = await new Promise((resolve) =>
         setConflict({ email, unsyncedCount, resolve }),
@@ -58,11 +62,11 @@ export function useAuthentication(requestSession, { isNewAccount = false } = {})
   const warningDialog = conflict && (
     <Dialog
       title="Switch account?"
-      message={`This phone has ${formatCount(conflict.unsyncedCount, 'change')} not yet saved to ${conflict.email}. Switching clears this phone. To keep everything, go back and sign in with that address.`}
+      message={describeConflict(conflict)}
       dismissLabel="Go back"
       onDismiss={() => conflict.resolve(false)}
     >
-      <Button variant="danger" label="Discard and switch" onPress={() => conflict.resolve(true)} />
+      <Button variant="danger" label="Clear and switch" onPress={() => conflict.resolve(true)} />
     </Dialog>
   );
 

@@ -15,6 +15,7 @@ import { TimePicker } from 'components/TimePicker';
 import { showToast } from 'components/Toast';
 import { useAsyncAction } from 'hooks/useAsyncAction';
 import { useCloseWhenDeleted } from 'hooks/useCloseWhenDeleted';
+import { useFormExit } from 'hooks/useFormExit';
 import { selectCurrentDate } from 'store/app/slice';
 import { correctFastTimes, createFast, deleteFast } from 'store/fasting/thunks';
 import { selectRecord } from 'store/records/selectors';
@@ -48,12 +49,13 @@ export function FastEditScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const storedFast = useSelector((state) => selectRecord(state, 'fastLogs', route.params));
   const fast = useCloseWhenDeleted(storedFast);
-  const { start, end, times, minutes, errorMessage } = useFastForm(fast);
+  const { start, end, times, minutes, isDirty, errorMessage } = useFastForm(fast);
   const isInvalid = Boolean(storedFast && errorMessage);
+  const { finishForm, discardDialog } = useFormExit(isDirty && storedFast !== undefined);
 
   const { run: saveTimes, error } = useAsyncAction(async () => {
     await dispatch(correctFastTimes(fast, times));
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) finishForm();
   });
 
   function removeFast() {
@@ -99,6 +101,7 @@ export function FastEditScreen({ navigation, route }) {
       </GradientCard>
       <DateTimeCard title="Started" field={start} />
       {end.dateTime && <DateTimeCard title="Ended" field={end} />}
+      {discardDialog}
     </Screen>
   );
 }

@@ -29,13 +29,14 @@ function useDateTimeField(defaultTimestamp) {
       date: getLocalDate(defaultTimestamp),
       time: getLocalTime(defaultTimestamp),
     };
-    return { dateTime, timestamp: defaultTimestamp, isSkipped: false, onChange };
+    return { dateTime, timestamp: defaultTimestamp, isEdited: false, isSkipped: false, onChange };
   }
 
   const timestamp = getTimestamp(edited.date, edited.time);
   return {
     dateTime: edited,
     timestamp,
+    isEdited: true,
     isSkipped: getLocalTime(timestamp) !== edited.time,
     onChange,
   };
@@ -61,6 +62,7 @@ export function useFastForm(fast) {
     start,
     end,
     times,
+    isDirty: start.isEdited || end.isEdited,
     minutes: getFastMinutes(times, now),
     errorMessage: ERROR_MESSAGES[errorCode],
   };

@@ -20,7 +20,11 @@ import { useMealActions } from './useMealActions';
 function MealLogForm({ log }) {
   const dispatch = useDispatch();
   const { deleteLog } = useMealActions();
-  const form = useForm({ defaultValues: { date: log.date, items: createItemValues(log.items) } });
+  const form = useForm({
+    // An edit from another phone replaces the fields that she has not changed here.
+    values: { date: log.date, items: createItemValues(log.items) },
+    resetOptions: { keepDirtyValues: true },
+  });
   const { field: dateField } = useController({ control: form.control, name: 'date' });
   const { finishForm, discardDialog } = useFormExit(form.formState.isDirty);
 

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/Button';
 import { Dialog } from 'components/Dialog';
+import { useHasElapsed } from 'hooks/useHasElapsed';
 import { useUnits } from 'hooks/useUnits';
 import {
   safeguardAcknowledged,
@@ -12,17 +13,16 @@ import { selectCurrentPlan } from 'store/programme/selectors';
 import { formatNumber } from 'utils/format';
 import { formatWeight } from 'utils/units';
 
-/** Explains a change of target that a low weight, or its correction, has caused. */
-export function SafeguardDialog() {
+// iOS cannot present a dialog while the previous one is still closing.
+const PRESENTATION_DELAY_MS = 500;
+
+function AnnouncementDialog({ announcement }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { weightUnit } = useUnits();
-  const announcement = useSelector(selectSafeguardAnnouncement);
   const revision = useSelector(selectSafeguardRevision);
   const plan = useSelector(selectCurrentPlan);
-  // The dialog waits until a session or form above the tabs has closed.
-  if (announcement === null || !isFocused) return null;
+  if (!useHasElapsed(PRESENTATION_DELAY_MS)) return null;
 
   const targetText = `${formatNumber(plan.baseKcal)} kcal`;
   const acknowledgeChange = () => dispatch(safeguardAcknowledged());
@@ -53,4 +53,12 @@ export function SafeguardDialog() {
       <Button variant="secondary" label="Correct that weight" onPress={correctWeight} />
     </Dialog>
   );
+}
+
+/** Explains a change of target that a low weight, or its correction, has caused. */
+export function SafeguardDialog() {
+  const isFocused = useIsFocused();
+  const announcement = useSelector(selectSafeguardAnnouncement);
+  // The dialog waits until a session or form above the tabs has closed.
+  return announcement !== null && isFocused && <AnnouncementDialog announcement={announcement} />;
 }

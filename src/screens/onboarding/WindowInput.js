@@ -20,8 +20,31 @@ const LENGTH_OPTIONS = [12, 11, 10, 9, 8].map((hours) => ({
   accessibilityLabel: `${hours} hours`,
 }));
 
+function WindowStages({ windowStart, targetWindowHours }) {
+  return (
+    <Card>
+      <Text variant="secondary" color="textSecondary">
+        {`Everyone starts at ${INITIAL_WINDOW_HOURS} hours. It narrows an hour at a time, and only when you agree.`}
+      </Text>
+      {listWindowStages(targetWindowHours ?? INITIAL_WINDOW_HOURS).map(({ week, windowHours }) => (
+        <View key={week} style={styles.stage}>
+          <View style={styles.stageText}>
+            <Text variant="secondaryStrong">{`Week ${week} · ${windowHours} h`}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {formatTimeRange(windowStart, getWindowClose({ windowStart, windowHours }))}
+            </Text>
+          </View>
+          <ProgressBar fraction={windowHours / INITIAL_WINDOW_HOURS} color="fasting" />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** The stages from week 1 are shown only in onboarding, since later her plan may differ. */
 export function WindowInput({
   answers: { windowStart = DEFAULT_START, targetWindowHours },
+  isEditing,
   onChange,
 }) {
   const moveStart = (minuteCount) =>
@@ -52,24 +75,9 @@ export function WindowInput({
           onChange={(hours) => onChange({ windowStart, targetWindowHours: hours })}
         />
       </Card>
-      <Card>
-        <Text variant="secondary" color="textSecondary">
-          {`Everyone starts at ${INITIAL_WINDOW_HOURS} hours. It narrows an hour at a time, and only when you agree.`}
-        </Text>
-        {listWindowStages(targetWindowHours ?? INITIAL_WINDOW_HOURS).map(
-          ({ week, windowHours }) => (
-            <View key={week} style={styles.stage}>
-              <View style={styles.stageText}>
-                <Text variant="secondaryStrong">{`Week ${week} · ${windowHours} h`}</Text>
-                <Text variant="secondary" color="textSecondary">
-                  {formatTimeRange(windowStart, getWindowClose({ windowStart, windowHours }))}
-                </Text>
-              </View>
-              <ProgressBar fraction={windowHours / INITIAL_WINDOW_HOURS} color="fasting" />
-            </View>
-          ),
-        )}
-      </Card>
+      {!isEditing && (
+        <WindowStages windowStart={windowStart} targetWindowHours={targetWindowHours} />
+      )}
     </>
   );
 }

@@ -13,7 +13,7 @@ import { WindowInput } from './WindowInput';
  * @property {string} id
  * @property {string} title
  * @property {string} subtitle
- * @property {import('react').ComponentType<{ answers: object, onChange: (changes: object) => void }>} Input
+ * @property {import('react').ComponentType<{ answers: object, isEditing?: boolean, onChange: (changes: object) => void }>} Input
  *   `answers` and `changes` are fields of Profile.
  * @property {(answers: object) => boolean} isAnswered
  */

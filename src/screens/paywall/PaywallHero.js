@@ -15,7 +15,7 @@ import { LOCK_TEXTS } from './lockTexts';
 const MAX_NAMED_REGION_COUNT = 2;
 
 function selectSessionDoneText(state) {
-  const minutes = calculateLoggedMinutes(selectLatestRecord(state, 'sessionLogs'));
+  const log = selectLatestRecord(state, 'sessionLogs');
   const { tensionRegions } = selectProfile(state);
   const regionNames = REGION_IDS.filter((id) => tensionRegions.includes(id)).map((id) =>
     REGION_NAMES[id].toLowerCase(),
@@ -27,7 +27,10 @@ function selectSessionDoneText(state) {
     icon: 'checkmark',
     tone: 'success',
     title: 'That’s day one done',
-    message: `${formatCount(minutes, 'minute')} for your ${focus}.`,
+    message:
+      log.blocksDone === 0
+        ? 'You’ve had a look at your first release.'
+        : `${formatCount(calculateLoggedMinutes(log), 'minute')} for your ${focus}.`,
   };
 }
 

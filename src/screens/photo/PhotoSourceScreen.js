@@ -6,6 +6,7 @@ import { Notice } from 'components/Notice';
 import { Sheet } from 'components/Sheet';
 import { StatusView } from 'components/StatusView';
 import { useAsyncAction } from 'hooks/useAsyncAction';
+import { useDateRollover } from 'hooks/useDateRollover';
 import { capturePhoto } from 'store/photos/thunks';
 
 const INTRODUCTION = {
@@ -25,6 +26,7 @@ const CAMERA_DENIED = {
 export function PhotoSourceScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const [activeSource, setActiveSource] = useState(null);
+  useDateRollover();
   const { run, isPending, error } = useAsyncAction(async (source) => {
     setActiveSource(source);
     const draftId = await dispatch(capturePhoto({ source, date: route.params?.date }));

@@ -9,7 +9,7 @@ import { Screen } from 'components/Screen';
 import { ScreenTitle } from 'components/ScreenTitle';
 import { SegmentedControl } from 'components/SegmentedControl';
 import { StatisticsCard } from 'components/StatisticsCard';
-import { Text } from 'components/Text';
+import { LiveText } from 'components/LiveText';
 import { SESSION_TYPES } from 'content/sessionTypes';
 import { calculateLoggedMinutes, isCardioType } from 'domain/sessions';
 import { useLayout } from 'hooks/useLayout';
@@ -31,7 +31,7 @@ const RATING_OPTIONS = [
   { value: 'tooHard', title: 'Too hard', reply: 'We’ll ease off next time, where we can.' },
 ];
 
-function DoneHeading({ name, hasFigure }) {
+function DoneHeading({ name, wasSkipped, hasFigure }) {
   const isFocused = useIsFocused();
 
   return (
@@ -44,7 +44,13 @@ function DoneHeading({ name, hasFigure }) {
           <IconBadge icon="checkmark" tone="success" size={64} />
         </View>
       </View>
-      <ScreenTitle title={`${name} done`} subtitle="That was time well spent." isCentered />
+      <ScreenTitle
+        title={`${name} done`}
+        subtitle={
+          wasSkipped ? 'You skipped ahead this time, and that’s fine.' : 'That was time well spent.'
+        }
+        isCentered
+      />
     </View>
   );
 }
@@ -78,9 +84,9 @@ function EffortRating({ log }) {
         value={log.effortRating}
         onChange={(effortRating) => dispatch(saveRecord('sessionLogs', { ...log, effortRating }))}
       />
-      <Text aria-live="polite" variant="secondary" color="textSecondary">
+      <LiveText variant="secondary" color="textSecondary">
         {selectedOption?.reply ?? 'Your answer shapes your next strength session.'}
-      </Text>
+      </LiveText>
     </View>
   );
 }
@@ -97,6 +103,7 @@ export function SessionDoneScreen({ navigation, route }) {
     <Screen footer={<Button label="Done" onPress={() => navigation.popTo('Tabs')} />}>
       <DoneHeading
         name={log ? SESSION_TYPES[log.sessionType].name : 'Session'}
+        wasSkipped={log?.blocksDone === 0}
         hasFigure={!hasRating && !isNarrow && !isLargeText}
       />
       {log && <SessionTotals log={log} />}

@@ -60,6 +60,7 @@ export function EditAnswerScreen({ route }) {
     >
       {questionId === 'window' && <WindowPreview correction={correction} />}
       <Input
+        isEditing
         answers={answers}
         onChange={(changes) => setProfileChanges({ ...profileChanges, ...changes })}
       />

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
+import { ScreenOffsetContext } from 'components/KeyboardAvoider';
 import { Notice } from 'components/Notice';
 import { createStyles } from 'context/ThemeContext';
 import { corruptDataAcknowledged, selectStorageProblem } from 'store/persistence/slice';
@@ -33,11 +35,15 @@ export function StorageBannerLayout({ children }) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const banner = BANNERS[useSelector(selectStorageProblem)];
+  const [bannerHeight, setBannerHeight] = useState(0);
 
   return (
     <View style={styles.layout}>
       {banner && (
-        <View style={[styles.banner, { marginTop: insets.top }]}>
+        <View
+          style={[styles.banner, { marginTop: insets.top }]}
+          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+        >
           <Notice
             tone="danger"
             message={banner.message}
@@ -47,7 +53,9 @@ export function StorageBannerLayout({ children }) {
         </View>
       )}
       <SafeAreaInsetsContext.Provider value={banner ? { ...insets, top: 0 } : insets}>
-        {children}
+        <ScreenOffsetContext value={banner ? insets.top + bannerHeight : 0}>
+          {children}
+        </ScreenOffsetContext>
       </SafeAreaInsetsContext.Provider>
     </View>
   );

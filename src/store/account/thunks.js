@@ -1,6 +1,7 @@
 import { clearLocalData } from 'store/app/thunks';
 import { refreshEntitlement } from 'store/billing/thunks';
 import { loadAllPartitions } from 'store/persistence/loading';
+import { selectPhotoDrafts } from 'store/photos/slice';
 import { selectPendingEntries } from 'store/records/selectors';
 import { selectScheduledNotifications, signOutCompleted } from 'store/reminders/slice';
 import { syncRecords } from 'store/sync/thunks';
@@ -21,11 +22,11 @@ export function selectHasOtherOwner(state, user) {
   return owner !== null && owner.id !== user.id;
 }
 
-/** Syncs if signed in, then returns how many changes exist only on this phone. */
+/** Syncs if signed in, then returns how many changes and photo drafts exist only on this phone. */
 export const countUnsyncedChanges = () => async (dispatch, getState) => {
   await dispatch(loadAllPartitions());
   await dispatch(syncRecords());
-  return selectPendingEntries(getState()).length;
+  return selectPendingEntries(getState()).length + selectPhotoDrafts(getState()).length;
 };
 
 /** Signs in with an API `Session`. Another account's records are cleared before its token is set. */

@@ -1,8 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { isFastRunning } from 'domain/fasting';
+import { isFastRunning, MIN_MEAL_KCAL } from 'domain/fasting';
 import { mealLogDeleted, mealLogged, mealLogRestored } from 'store/food/mealLogs';
 import { selectRecordsOnDate } from 'store/records/selectors';
-import { syncPageReceived } from 'store/sync/slice';
+import { isFinalSyncPage } from 'store/sync/slice';
 import { getLocalDate } from 'utils/dates';
 import { selectIsFastingEnabled, selectRecentFasts } from './selectors';
 import { createFast, deleteDuplicateFasts, deleteFast, updateFast } from './thunks';
@@ -17,14 +17,16 @@ const endFastAtMeal = (fast, mealLog) =>
   updateFast(fast, { endedAt: mealLog.createdAt, endMealLogId: mealLog.id });
 
 /** A meal ends a running fast, or shortens one that a later meal ended. */
-function isInterruptedAt(fast, timestamp) {
-  if (timestamp <= fast.startedAt) return false;
+function isInterruptedBy(fast, { createdAt: timestamp, kcalTotal, date, slot }) {
+  // A planned meal ticked after the same day's snack was forgotten, not eaten later.
+  const isLateEntry = slot !== undefined && date === fast.date && Boolean(fast.startMealLogId);
+  if (timestamp <= fast.startedAt || kcalTotal < MIN_MEAL_KCAL || isLateEntry) return false;
   return fast.endMealLogId ? timestamp < fast.endedAt : isFastRunning(fast, timestamp);
 }
 
 const applyMeal = (mealLog) => (dispatch, getState) => {
   const { id, slot, createdAt } = mealLog;
-  const fast = selectRecentFasts(getState()).findLast((other) => isInterruptedAt(other, createdAt));
+  const fast = selectRecentFasts(getState()).findLast((other) => isInterruptedBy(other, mealLog));
   if (fast) dispatch(endFastAtMeal(fast, mealLog));
 
   if (slot !== 'snack' || !selectIsFastingEnabled(getState())) return;
@@ -44,7 +46,7 @@ const revertMeal = (mealLog) => (dispatch, getState) => {
   if (fast?.endMealLogId !== mealLog.id) return;
   const reopening = { endedAt: null, endMealLogId: undefined };
   const nextMealLog = selectRecordsOnDate(getState(), 'mealLogs', mealLog.date).find(
-    ({ time, createdAt }) => time !== null && isInterruptedAt({ ...fast, ...reopening }, createdAt),
+    (log) => log.time !== null && isInterruptedBy({ ...fast, ...reopening }, log),
   );
   dispatch(nextMealLog ? endFastAtMeal(fast, nextMealLog) : updateFast(fast, reopening));
 };
@@ -62,7 +64,7 @@ export function startFastingListeners(startListening) {
   });
   startListening({ actionCreator: mealLogDeleted, effect: createMealEffect(revertMeal) });
   startListening({
-    predicate: (action) => syncPageReceived.match(action) && !action.payload.hasMore,
+    predicate: isFinalSyncPage,
     effect: (_action, { dispatch }) => dispatch(deleteDuplicateFasts()),
   });
 }

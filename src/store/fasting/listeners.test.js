@@ -44,6 +44,22 @@ describe('logging a meal', () => {
     expect(getFasts()).toEqual([]);
   });
 
+  test('herbal tea does not end the fast', () => {
+    logSnackAt(SNACK_AT);
+
+    logMealAt(SNACK_AT + 1, { items: [{ name: 'Herbal tea', grams: 250, kcal: 3 }] });
+
+    expect(getFasts()).toMatchObject([{ endedAt: null }]);
+  });
+
+  test('a dinner ticked after that day’s snack does not end the fast', () => {
+    logSnackAt(SNACK_AT);
+
+    logMealAt(SNACK_AT + 1, { source: 'plan', slot: 'dinner' });
+
+    expect(getFasts()).toMatchObject([{ endedAt: null }]);
+  });
+
   test('only the next meal ends the fast', () => {
     logSnackAt(SNACK_AT);
 

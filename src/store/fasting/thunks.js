@@ -1,10 +1,9 @@
 import { isFastRunning } from 'domain/fasting';
 import { deleteRecord, saveRecord } from 'store/records/thunks';
-import { getLocalDate } from 'utils/dates';
+import { DOUBLE_TAP_INTERVAL_MS, getLocalDate } from 'utils/dates';
 import { selectRecentFasts, selectRunningFast } from './selectors';
 
 // Start fast and End fast share one button, so a double tap would otherwise dispatch both.
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 function selectIsDoubleTap(state, now) {
   const fast = selectRecentFasts(state).at(-1);

@@ -1,13 +1,15 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { findPlanForDate } from 'domain/plans';
-import { PROFILE_ID } from 'domain/profile';
+import { mergeProfileRecords } from 'domain/profile';
 import { getProgrammePosition } from 'domain/programme';
 import { selectCurrentDate } from 'store/app/slice';
-import { selectAllRecords, selectRecord } from 'store/records/selectors';
+import { selectAllRecords } from 'store/records/selectors';
 
-/** @returns {import('domain/types').Profile} */
-export function selectProfile(state) {
-  return selectRecord(state, 'profile', { id: PROFILE_ID });
-}
+/** @type {(state: object) => import('domain/types').Profile} */
+export const selectProfile = createSelector(
+  [(state) => selectAllRecords(state, 'profile')],
+  mergeProfileRecords,
+);
 
 /** Returns the plans, sorted by `effectiveDate`. */
 export function selectPlans(state) {

@@ -1,6 +1,6 @@
 import { createPlan } from 'domain/plans';
 import { createProfile } from 'domain/profile';
-import { saveRecord } from 'store/records/thunks';
+import { saveRecord, saveRecords } from 'store/records/thunks';
 import { getLocalDate } from 'utils/dates';
 import { selectPlans, selectProfile } from './selectors';
 
@@ -27,9 +27,10 @@ function hasSameValues(plan, otherPlan) {
  * `createPlan`). Past days keep their plan. A record that does not change is not saved.
  */
 export const updateProgramme =
-  ({ profileChanges, planChanges }) =>
+  ({ profileChanges = {}, planChanges }) =>
   (dispatch, getState, { clock }) => {
-    const profile = { ...selectProfile(getState()), ...profileChanges };
+    const previousProfile = selectProfile(getState());
+    const profile = { ...previousProfile, ...profileChanges };
     const latestPlan = selectPlans(getState()).at(-1);
     const currentDate = getLocalDate(clock.now());
     // After travelling west, the latest plan can be dated tomorrow; it is revised as well.
@@ -42,5 +43,16 @@ export const updateProgramme =
       const plan = createPlan(profile, { ...latestPlan, ...planChanges, effectiveDate });
       if (!hasSameValues(plan, latestPlan)) dispatch(saveRecord('plans', plan));
     }
-    if (profileChanges) dispatch(saveRecord('profile', profile));
+    const edits = Object.entries(profileChanges)
+      .filter(([field, value]) => value !== previousProfile[field])
+      .map(([id, value]) => ({ id, value }));
+    dispatch(saveRecords('profile', edits));
   };
+
+/** Revises a plan that was made without a safety answer or window time from another phone. */
+export const reconcilePlan = () => (dispatch, getState) => {
+  const plan = selectPlans(getState()).at(-1);
+  const { safeguard, windowStart } = createPlan(selectProfile(getState()), plan);
+  if (safeguard !== plan.safeguard || windowStart !== plan.windowStart)
+    dispatch(updateProgramme({}));
+};

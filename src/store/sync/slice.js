@@ -48,3 +48,8 @@ export const syncSlice = createSlice({
 
 export const { deviceIdCreated, syncPageReceived } = syncSlice.actions;
 export const { selectDeviceId, selectSyncState } = syncSlice.selectors;
+
+/** Matches the page after which the phone holds everything that the server does. */
+export function isFinalSyncPage(action) {
+  return syncPageReceived.match(action) && !action.payload.hasMore;
+}

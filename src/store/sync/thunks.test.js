@@ -4,32 +4,14 @@ import { selectPlans, selectProfile } from 'store/programme/selectors';
 import { selectAllEntries, selectAllRecords, selectPendingEntries } from 'store/records/selectors';
 import { saveRecord, saveRecords } from 'store/records/thunks';
 import { ServiceError } from 'utils/errors';
-import { createWaterLog, listKillStates } from '../../../dev/testing/recordFixtures';
+import {
+  createPage,
+  createServerChange,
+  createWaterLog,
+  listKillStates,
+} from '../../../dev/testing/recordFixtures';
 import { createTestStore, flushWrites } from '../../../dev/testing/testStore';
 import { syncRecords } from './thunks';
-
-function createPage(fields) {
-  return {
-    cursor: 100,
-    hasMore: false,
-    isCursorReset: false,
-    changes: [],
-    rejectedChanges: [],
-    ...fields,
-  };
-}
-
-function createServerChange(collection, data) {
-  return {
-    collection,
-    id: data.id,
-    date: data.date,
-    updatedAt: 1,
-    deviceId: 'other',
-    isDeleted: false,
-    data,
-  };
-}
 
 function listPushes({ api }) {
   return api.syncRecords.mock.calls.map(([{ changes }]) => changes);

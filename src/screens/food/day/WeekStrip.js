@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Card } from 'components/Card';
 import { IconButton } from 'components/IconButton';
+import { LiveText } from 'components/LiveText';
 import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { createStyles } from 'context/ThemeContext';
@@ -68,9 +69,9 @@ export function WeekStrip({ date, currentDate, onChange }) {
           onPress={() => onChange(addDays(date, -DAYS_PER_WEEK))}
         />
         <View style={styles.title}>
-          <Text aria-live="polite" variant="secondaryStrong">
+          <LiveText variant="secondaryStrong">
             {date === currentDate ? `Today, ${formatDate(date)}` : formatDate(date, 'short')}
-          </Text>
+          </LiveText>
           {date !== currentDate && (
             <Touchable onPress={() => onChange(currentDate)} style={styles.link}>
               <Text variant="secondaryStrong" color="primary">

@@ -8,6 +8,7 @@ import { ScreenHeader } from 'components/ScreenHeader';
 import { Text } from 'components/Text';
 import { TextField } from 'components/TextField';
 import { prepareFoodSearch } from 'domain/foodSearch';
+import { useDateRollover } from 'hooks/useDateRollover';
 import { selectCurrentDate } from 'store/app/slice';
 import { selectDayTarget, selectEatenKcal } from 'store/food/selectors';
 import { selectRecordsOnDate } from 'store/records/selectors';
@@ -20,6 +21,7 @@ import { FoodResults } from './FoodResults';
 export function FoodSearchScreen({ navigation, route: { params } }) {
   const currentDate = useSelector(selectCurrentDate);
   const date = params?.date ?? currentDate;
+  useDateRollover();
   const totalText = useSelector((state) =>
     formatDayTotal(selectEatenKcal(state, date), selectDayTarget(state, date)),
   );

@@ -7,6 +7,7 @@ import { SegmentedControl } from 'components/SegmentedControl';
 import { Text } from 'components/Text';
 import { MINUTES_OPTIONS } from 'content/profileOptions';
 import { getDefaultCheckIn } from 'domain/sessions';
+import { useChangeAnnouncement } from 'hooks/useAnnouncement';
 import { selectCurrentDate } from 'store/app/slice';
 import { selectProfile } from 'store/programme/selectors';
 import { selectCheckIn } from 'store/sessions/selectors';
@@ -35,6 +36,7 @@ export function CheckInCard({ summary }) {
   const profile = useSelector(selectProfile);
   const checkIn = useSelector((state) => selectCheckIn(state, selectCurrentDate(state)));
   const answers = checkIn ?? getDefaultCheckIn(profile);
+  useChangeAnnouncement(summary);
 
   return (
     <Card>
@@ -52,9 +54,7 @@ export function CheckInCard({ summary }) {
           />
         </View>
       ))}
-      <View aria-live="polite">
-        <Notice tone="success" icon="sparkles-outline" message={summary} />
-      </View>
+      <Notice tone="success" icon="sparkles-outline" message={summary} />
     </Card>
   );
 }

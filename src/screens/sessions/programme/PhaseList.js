@@ -13,9 +13,8 @@ function PhaseRow({ phase: { number, name, summary }, reviewCount }) {
   const styles = useStyles();
   const isDone = number <= reviewCount;
   const isCurrent = number === reviewCount + 1;
-  const lastWeek = number * WEEKS_PER_PHASE;
   const labels = [
-    `Weeks ${lastWeek - WEEKS_PER_PHASE + 1}–${lastWeek}`,
+    `Until the week ${number * WEEKS_PER_PHASE} review`,
     isDone && 'Done',
     isCurrent && 'Now',
   ];
