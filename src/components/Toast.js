@@ -1,7 +1,7 @@
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
-import { createStyles } from 'context/ThemeContext';
+import { createStyles, useTheme } from 'context/ThemeContext';
 import { RADIUS, SHADOW, SIZE, SPACING } from 'theme/tokens';
 import { describeError } from 'utils/errors';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -12,6 +12,7 @@ const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 8000;
 // Clears the tab bar's raised button and a pinned footer.
 const BOTTOM_OFFSET = 96;
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 };
 
 /** Shows a brief confirmation, with an optional action such as Undo. */
 export function showToast(message, { actionLabel, onAction } = {}) {
@@ -64,11 +65,14 @@ const TOAST_TYPES = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const { isMotionReduced } = useTheme();
+
   return (
     <ToastMessage
       config={TOAST_TYPES}
       type="message"
       position="bottom"
+      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );
