@@ -4,7 +4,6 @@ import { Animated, PanResponder, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from 'context/ThemeContext';
 import { RADIUS, SPACING } from 'theme/tokens';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScrollBody } from './ScrollBody';
@@ -71,7 +70,6 @@ export function Sheet({ title, footer, children }) {
         </View>
         <ScrollBody footer={footer}>{children}</ScrollBody>
       </Animated.View>
-      <DoubleTapGuard />
     </KeyboardAvoider>
   );
 }

@@ -7,6 +7,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { DoubleTapGuard } from 'components/DoubleTapGuard';
 import { hideToast } from 'components/Toast';
 import { useServices } from 'context/ServicesContext';
 import { useTheme } from 'context/ThemeContext';
@@ -20,6 +21,16 @@ const Stack = createStackNavigator();
 function createNavigationTheme(colors, isDark) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+/** The guard remounts whenever a screen is pushed or popped. */
+function renderGuardedStack({ state, children }) {
+  return (
+    <>
+      {children}
+      <DoubleTapGuard key={state.routes[state.index].key} />
+    </>
+  );
 }
 
 function AccessLevelStack({ level, previousLevel }) {
@@ -47,7 +58,7 @@ function AccessLevelStack({ level, previousLevel }) {
       initialState={initialState}
       onStateChange={handleStateChange}
     >
-      <Stack.Navigator>
+      <Stack.Navigator layout={renderGuardedStack}>
         {ROUTES_BY_ACCESS_LEVEL[level].map(({ name, getComponent, presentation }) => (
           <Stack.Screen
             key={name}
