@@ -13,11 +13,7 @@ function PhaseRow({ phase: { number, name, summary }, reviewCount }) {
   const styles = useStyles();
   const isDone = number <= reviewCount;
   const isCurrent = number === reviewCount + 1;
-  const labels = [
-    `Until the week ${number * WEEKS_PER_PHASE} review`,
-    isDone && 'Done',
-    isCurrent && 'Now',
-  ];
+  const labels = [`Until week ${number * WEEKS_PER_PHASE}`, isDone && 'Done', isCurrent && 'Now'];
 
   return (
     <View accessible style={styles.row}>
