@@ -3,9 +3,11 @@ import { isFastRunning, MIN_MEAL_KCAL } from 'domain/fasting';
 import { mealLogDeleted, mealLogged, mealLogRestored } from 'store/food/mealLogs';
 import { selectRecordsOnDate } from 'store/records/selectors';
 import { isFinalSyncPage } from 'store/sync/slice';
-import { getLocalDate } from 'utils/dates';
+import { getLocalDate, MS_PER_MINUTE } from 'utils/dates';
 import { selectIsFastingEnabled, selectRecentFasts } from './selectors';
 import { createFast, deleteDuplicateFasts, deleteFast, updateFast } from './thunks';
+
+const LATE_ENTRY_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 // `createdAt` is the instant of a meal. It precedes the event for a photo draft or a restored log.
 
@@ -17,9 +19,12 @@ const endFastAtMeal = (fast, mealLog) =>
   updateFast(fast, { endedAt: mealLog.createdAt, endMealLogId: mealLog.id });
 
 /** A meal ends a running fast, or shortens one that a later meal ended. */
-function isInterruptedBy(fast, { createdAt: timestamp, kcalTotal, date, slot }) {
-  // A planned meal ticked after the same day's snack was forgotten, not eaten later.
-  const isLateEntry = slot !== undefined && date === fast.date && Boolean(fast.startMealLogId);
+function isInterruptedBy(fast, { createdAt: timestamp, kcalTotal, slot }) {
+  // A planned meal ticked just after the snack was forgotten, not eaten later.
+  const isLateEntry =
+    slot !== undefined &&
+    Boolean(fast.startMealLogId) &&
+    timestamp - fast.startedAt <= LATE_ENTRY_INTERVAL_MS;
   if (timestamp <= fast.startedAt || kcalTotal < MIN_MEAL_KCAL || isLateEntry) return false;
   return fast.endMealLogId ? timestamp < fast.endedAt : isFastRunning(fast, timestamp);
 }

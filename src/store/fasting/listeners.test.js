@@ -52,12 +52,21 @@ describe('logging a meal', () => {
     expect(getFasts()).toMatchObject([{ endedAt: null }]);
   });
 
-  test('a dinner ticked after that day’s snack does not end the fast', () => {
+  test('a dinner ticked just after the snack does not end the fast', () => {
     logSnackAt(SNACK_AT);
 
     logMealAt(SNACK_AT + 1, { source: 'plan', slot: 'dinner' });
 
     expect(getFasts()).toMatchObject([{ endedAt: null }]);
+  });
+
+  test('a dinner eaten hours after an early snack ends the fast', () => {
+    const dinnerAt = getTimestamp(TEST_DATE, '19:00');
+    logSnackAt(getTimestamp(TEST_DATE, '15:00'));
+
+    logMealAt(dinnerAt, { source: 'plan', slot: 'dinner' });
+
+    expect(getFasts()).toMatchObject([{ endedAt: dinnerAt }]);
   });
 
   test('only the next meal ends the fast', () => {
