@@ -28,3 +28,7 @@ export function mergeProfileRecords(records) {
 export function hasHealthCondition(profile) {
   return profile.healthConditions !== null && profile.healthConditions.length > 0;
 }
+
+export function hasFluidLimit(profile) {
+  return Boolean(profile.healthConditions?.includes('fluidLimit'));
+}

@@ -9,7 +9,7 @@ import {
 } from 'utils/dates';
 import { formatCount, formatDate, formatTime } from 'utils/format';
 import { getWindowClose, listMealSlots } from './eatingWindow';
-import { hasHealthCondition } from './profile';
+import { hasFluidLimit, hasHealthCondition } from './profile';
 import { getSubscriptionStatus, getTrialReminderDate } from './subscription';
 
 /** @typedef {import('./types').Reminder} Reminder */
@@ -47,7 +47,7 @@ export function isDailyReminder({ kind }) {
 /** Returns whether a health condition in `profile` turns off `reminder`, even when enabled. */
 export function isReminderRestricted(reminder, profile) {
   if (!hasHealthCondition(profile)) return false;
-  if (reminder.kind === 'water') return profile.healthConditions.includes('fluidLimit');
+  if (reminder.kind === 'water') return hasFluidLimit(profile);
   return reminder.kind === 'fast';
 }
 

@@ -9,7 +9,7 @@ import { StatusView } from 'components/StatusView';
 import { PHASES } from 'content/phases';
 import { PROGRAMME_WEEK_COUNT } from 'domain/programme';
 import { useAnnouncement } from 'hooks/useAnnouncement';
-import { selectLatestPlan } from 'store/reviews/selectors';
+import { selectLatestPlan } from 'store/programme/selectors';
 import { formatDate } from 'utils/format';
 import { formatPlanField, PLAN_FIELDS } from './planFields';
 import { describeContinuation } from './reviewTexts';

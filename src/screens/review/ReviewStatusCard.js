@@ -3,7 +3,8 @@ import { useSelector } from 'react-redux';
 import { GradientCard } from 'components/GradientCard';
 import { Touchable } from 'components/Touchable';
 import { selectCurrentDate } from 'store/app/slice';
-import { selectLatestPlan, selectNextReview } from 'store/reviews/selectors';
+import { selectLatestPlan } from 'store/programme/selectors';
+import { selectNextReview } from 'store/reviews/selectors';
 import { ReviewCardRow } from './ReviewCardRow';
 import { describeReviewStatus } from './reviewTexts';
 

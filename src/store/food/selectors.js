@@ -1,13 +1,10 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { createDayTarget, listDayBalances } from 'domain/rebalance';
 import { selectCurrentPlan, selectPlans, selectProfile } from 'store/programme/selectors';
+import { selectPartitions } from 'store/records/selectors';
 import { getMonth, getPreviousMonth, listMonthDates } from 'utils/dates';
 
 const NO_ENTRIES = {};
-
-function selectMealLogPartitions(state) {
-  return state.records.mealLogs ?? NO_ENTRIES;
-}
 
 const sumKcalByDate = weakMapMemoize((partition) => {
   const kcalByDate = {};
@@ -38,7 +35,7 @@ const getMonthBalances = weakMapMemoize((partitions, plans, month) => {
 /** @returns {import('domain/rebalance').DayBalance} */
 export function selectDayBalance(state, date) {
   const balances = getMonthBalances(
-    selectMealLogPartitions(state),
+    selectPartitions(state, 'mealLogs'),
     selectPlans(state),
     getMonth(date),
   );
@@ -50,7 +47,9 @@ export const selectDayTarget = createSelector([selectDayBalance], createDayTarge
 
 /** Returns the kcal of the approved MealLogs of `date`. */
 export function selectEatenKcal(state, date) {
-  return sumKcalByDate(selectMealLogPartitions(state)[getMonth(date)] ?? NO_ENTRIES)[date] ?? 0;
+  return (
+    sumKcalByDate(selectPartitions(state, 'mealLogs')[getMonth(date)] ?? NO_ENTRIES)[date] ?? 0
+  );
 }
 
 /** Returns whether the current plan has a target and the safety question is answered. */

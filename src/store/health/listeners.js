@@ -6,7 +6,8 @@ import {
   selectIsForeground,
 } from 'store/app/slice';
 import { hasChanged } from 'store/predicates';
-import { selectHasProgramme, selectPlans } from 'store/programme/selectors';
+import { selectHasProgramme, selectLatestPlan, selectPlans } from 'store/programme/selectors';
+import { selectPartitions } from 'store/records/selectors';
 import { refreshHealthData } from './healthImport';
 import { checkPedometerPermission, subscribeToLiveSteps } from './liveSteps';
 import { selectPedometerPermission } from './pedometerSlice';
@@ -32,7 +33,7 @@ function selectShouldCountSteps(state) {
 }
 
 function selectSamplePartitions(state) {
-  return state.records.healthSamples;
+  return selectPartitions(state, 'healthSamples');
 }
 
 export function startHealthListeners(startListening) {
@@ -60,7 +61,7 @@ export function startHealthListeners(startListening) {
   startListening({
     predicate: hasChanged(selectPlans),
     effect(_action, { dispatch, getOriginalState }) {
-      dispatch(observeSafeguardRevision(selectPlans(getOriginalState()).at(-1)));
+      dispatch(observeSafeguardRevision(selectLatestPlan(getOriginalState())));
     },
   });
 

@@ -47,7 +47,7 @@ export const deleteManualSample = (sample) => async (dispatch) => {
 export const undoManualChange =
   ({ previousSamples, addedSample }) =>
   async (dispatch, getState) => {
-    // The toast that offers Undo can outlive a sign-out.
+    // The toast that offers Undo can still be visible after the app locks.
     if (!selectIsUnlocked(getState())) return;
     await dispatch(saveRecords('healthSamples', previousSamples));
     if (addedSample) await dispatch(deleteRecord('healthSamples', addedSample));

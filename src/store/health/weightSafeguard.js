@@ -2,7 +2,7 @@ import { findSafeguardChange } from 'domain/weightSafeguard';
 import { selectIsUnlocked } from 'store/access';
 import { selectIsAppReady } from 'store/app/slice';
 import { selectIsHistoryLoaded } from 'store/persistence/slice';
-import { selectPlans, selectProfile } from 'store/programme/selectors';
+import { selectLatestPlan, selectProfile } from 'store/programme/selectors';
 import { updateProgramme } from 'store/programme/thunks';
 import { selectDailySample, selectLatestWeightSample } from './selectors';
 import {
@@ -24,7 +24,7 @@ export const reconcileSafeguard = () => (dispatch, getState) => {
   const revision = selectSafeguardRevision(state);
   const change = findSafeguardChange({
     profile: selectProfile(state),
-    plan: selectPlans(state).at(-1),
+    plan: selectLatestPlan(state),
     latestSample: selectLatestWeightSample(state),
     revision,
     revisionDateWeightKg:
@@ -43,7 +43,7 @@ export const reconcileSafeguard = () => (dispatch, getState) => {
  * another phone, so that correcting that weight here also restores the plan.
  */
 export const observeSafeguardRevision = (previousPlan) => (dispatch, getState) => {
-  const plan = selectPlans(getState()).at(-1);
+  const plan = selectLatestPlan(getState());
   if (previousPlan?.safeguard !== null || plan?.safeguard !== 'lowBmi') return;
 
   const { weightKg } = plan;

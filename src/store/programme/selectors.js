@@ -16,6 +16,11 @@ export function selectPlans(state) {
   return selectAllRecords(state, 'plans');
 }
 
+/** Returns the plan that revisions start from. After travelling west it can be dated tomorrow. */
+export function selectLatestPlan(state) {
+  return selectPlans(state).at(-1);
+}
+
 export function selectHasProgramme(state) {
   return selectProfile(state) !== undefined && selectPlans(state).length > 0;
 }

@@ -2,7 +2,7 @@ import { createPlan } from 'domain/plans';
 import { createProfile } from 'domain/profile';
 import { saveRecord, saveRecords } from 'store/records/thunks';
 import { getLocalDate } from 'utils/dates';
-import { selectPlans, selectProfile } from './selectors';
+import { selectLatestPlan, selectProfile } from './selectors';
 
 // Each thunk saves the plan before the profile: the profile is what marks the step as done, so a
 // step that is interrupted between the two writes runs again.
@@ -31,7 +31,7 @@ export const updateProgramme =
   (dispatch, getState, { clock }) => {
     const previousProfile = selectProfile(getState());
     const profile = { ...previousProfile, ...profileChanges };
-    const latestPlan = selectPlans(getState()).at(-1);
+    const latestPlan = selectLatestPlan(getState());
     const currentDate = getLocalDate(clock.now());
     // After travelling west, the latest plan can be dated tomorrow; it is revised as well.
     const effectiveDates =
@@ -51,7 +51,7 @@ export const updateProgramme =
 
 /** Revises a plan that was made without a safety answer or window time from another phone. */
 export const reconcilePlan = () => (dispatch, getState) => {
-  const plan = selectPlans(getState()).at(-1);
+  const plan = selectLatestPlan(getState());
   const { safeguard, windowStart } = createPlan(selectProfile(getState()), plan);
   if (safeguard !== plan.safeguard || windowStart !== plan.windowStart)
     dispatch(updateProgramme({}));

@@ -47,7 +47,8 @@ const listRecordsInRange = weakMapMemoize((partitions, startDate, endDate) =>
     .filter(({ date }) => date >= startDate && date <= endDate),
 );
 
-function selectPartitions(state, collection) {
+/** Returns the loaded partitions of `collection` by name. */
+export function selectPartitions(state, collection) {
   return state.records[collection] ?? NO_ENTRIES;
 }
 

@@ -4,7 +4,7 @@ import { findNextReview } from 'domain/reviews/schedule';
 import { summarizePeriod } from 'domain/reviews/summary';
 import { selectCurrentDate } from 'store/app/slice';
 import { selectLatestWeightKg } from 'store/health/selectors';
-import { selectPlans, selectProfile } from 'store/programme/selectors';
+import { selectLatestPlan, selectProfile } from 'store/programme/selectors';
 import {
   selectProgrammeStartDate,
   selectSessionLogsInRange,
@@ -14,14 +14,9 @@ import {
 const selectDateArgument = (state, date) => date ?? selectCurrentDate(state);
 
 /**
- * Returns the plan whose `reviewCount` decides which review is next. After travelling west it can
- * be dated tomorrow, and the current plan would then offer a confirmed review again.
+ * Takes an optional `date`, which defaults to the current date. It reads the latest plan, because
+ * after travelling west the current plan would offer a confirmed review again.
  */
-export function selectLatestPlan(state) {
-  return selectPlans(state).at(-1);
-}
-
-/** Takes an optional `date`, which defaults to the current date. */
 export const selectNextReview = createSelector(
   [selectProgrammeStartDate, selectLatestPlan, selectDateArgument],
   (startDate, plan, date) => findNextReview({ startDate, plan, date }),

@@ -1,7 +1,7 @@
 import { createPlan } from 'domain/plans';
 import { saveManualSample } from 'store/health/manualSamples';
 import { selectLatestWeightKg } from 'store/health/selectors';
-import { selectCurrentPlan, selectPlans, selectProfile } from 'store/programme/selectors';
+import { selectCurrentPlan, selectLatestPlan, selectProfile } from 'store/programme/selectors';
 import { updateProgramme } from 'store/programme/thunks';
 import { getLocalDate } from 'utils/dates';
 
@@ -21,7 +21,7 @@ export function selectKnownWeightKg(state) {
 export function selectCorrectedPlan(state, { profileChanges, planChanges }) {
   return createPlan(
     { ...selectProfile(state), ...profileChanges },
-    { ...selectPlans(state).at(-1), ...planChanges },
+    { ...selectLatestPlan(state), ...planChanges },
   );
 }
 

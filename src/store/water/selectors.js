@@ -1,3 +1,4 @@
+import { hasFluidLimit } from 'domain/profile';
 import { selectProfile } from 'store/programme/selectors';
 import { selectRecordsOnDate } from 'store/records/selectors';
 import { sumBy } from 'utils/numbers';
@@ -13,5 +14,5 @@ export function selectLastWaterLog(state, date) {
 
 /** With a fluid limit, screens show the total without the target. */
 export function selectHasFluidLimit(state) {
-  return Boolean(selectProfile(state).healthConditions?.includes('fluidLimit'));
+  return hasFluidLimit(selectProfile(state));
 }
